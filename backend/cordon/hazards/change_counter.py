@@ -1,0 +1,37 @@
+"""Commit-ordered numbering of hazard changes, on which the pull cursor relies."""
+
+import uuid
+from collections.abc import Collection
+
+from django.db import connection
+
+from cordon.hazards.models import ChangeCounter
+
+# One statement, not two ORM queries: every writer queues on the counter row until this commits.
+_MARK_CHANGED_SQL = """
+    WITH counter AS (
+        INSERT INTO hazards_changecounter (id, value, epoch) VALUES (1, 1, gen_random_uuid())
+        ON CONFLICT (id) DO UPDATE SET value = hazards_changecounter.value + 1
+        RETURNING value
+    )
+    UPDATE hazards_hazard SET change_sequence = counter.value FROM counter WHERE id = ANY(%s)
+"""
+
+
+def mark_hazards_changed(hazard_ids: Collection[uuid.UUID]) -> None:
+    """Make the next pull resend these hazards.
+
+    Call it as the last step of the transaction, with the hazards' rows already locked.
+    """
+    if hazard_ids:
+        with connection.cursor() as cursor:
+            cursor.execute(_MARK_CHANGED_SQL, [list(hazard_ids)])
+
+
+def get_change_counter() -> ChangeCounter:
+    return ChangeCounter.objects.get_or_create(id=1)[0]
+
+
+def replace_epoch() -> None:
+    """Invalidate every pull cursor."""
+    ChangeCounter.objects.update(epoch=uuid.uuid4())
