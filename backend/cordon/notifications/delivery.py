@@ -1,0 +1,71 @@
+"""The queue behind push and email: notification rows, selected by a due time per channel."""
+
+import logging
+from collections.abc import Callable, Sequence
+from datetime import datetime, timedelta
+from typing import Literal
+
+from django.db import transaction
+from django.utils import timezone
+
+from cordon.notifications.models import Notification
+
+logger = logging.getLogger(__name__)
+
+BATCH_SIZE = 100
+# A claimed batch becomes due again after this long, in case its worker died.
+CLAIM_TIMEOUT = timedelta(minutes=5)
+MIN_RETRY_DELAY = timedelta(seconds=5)
+MAX_RETRY_DELAY = timedelta(minutes=5)
+MAX_DELIVERY_AGE = timedelta(days=3)
+
+DueField = Literal["push_due_at", "email_due_at"]
+# Takes notifications and returns the ids of those to retry.
+BatchSender = Callable[[Sequence[Notification]], set[int]]
+
+
+def deliver_due_notifications(*, due_field: DueField, send_batch: BatchSender) -> bool:
+    """Send one batch, so that a backlog cannot hold a worker. Return whether more may be due."""
+    batch = claim_batch(due_field)
+    if not batch:
+        return False
+    failed_ids = send_batch([row for row in batch if row.user.is_active])
+
+    sent_ids = [row.id for row in batch if row.id not in failed_ids]
+    Notification.objects.filter(id__in=sent_ids).update(**{due_field: None})
+    schedule_retries([row for row in batch if row.id in failed_ids], due_field)
+    return len(batch) == BATCH_SIZE and bool(sent_ids)
+
+
+@transaction.atomic
+def claim_batch(due_field: DueField) -> list[Notification]:
+    now = timezone.now()
+    batch = list(
+        Notification.objects.filter(**{f"{due_field}__lte": now})
+        .select_related("user")
+        .select_for_update(of=["self"], no_key=True, skip_locked=True)
+        # Newest first: a new High report does not wait behind the backlog of an outage.
+        .order_by(f"-{due_field}")[:BATCH_SIZE]
+    )
+    Notification.objects.filter(id__in=[row.id for row in batch]).update(
+        **{due_field: now + CLAIM_TIMEOUT}
+    )
+    return sorted(batch, key=lambda row: row.id)
+
+
+def schedule_retries(notifications: Sequence[Notification], due_field: DueField) -> None:
+    now = timezone.now()
+    for notification in notifications:
+        retry_at = compute_retry_time(created_at=notification.created_at, now=now)
+        if retry_at is None:
+            logger.error("Stopped retrying %s of notification %s", due_field, notification.id)
+        setattr(notification, due_field, retry_at)
+    Notification.objects.bulk_update(notifications, [due_field])
+
+
+def compute_retry_time(*, created_at: datetime, now: datetime) -> datetime | None:
+    """A delay equal to the age doubles with each attempt, and needs no attempt counter."""
+    age = now - created_at
+    if age > MAX_DELIVERY_AGE:
+        return None
+    return now + min(max(age, MIN_RETRY_DELAY), MAX_RETRY_DELAY)
