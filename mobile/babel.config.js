@@ -1,5 +1,1 @@
-module.exports = {
-  presets: ["babel-preset-expo"],
-  // Drizzle's migration index imports .sql files as strings.
-  plugins: [["inline-import", { extensions: [".sql"] }]],
-};
+module.exports = { presets: ["babel-preset-expo"] };

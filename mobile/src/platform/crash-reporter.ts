@@ -1,4 +1,4 @@
-export type ErrorSource = "render" | "sync";
+export type ErrorSource = "render" | "sync" | "push";
 
 /** No method throws. Error messages are not sent, because they can quote a report or an email. */
 export interface CrashReporter {

@@ -7,6 +7,7 @@ import type { DatePickerProps } from "./date-picker";
 import type { DocumentPicker } from "./document-picker";
 import type { FileStore } from "./files";
 import type { ImagePicker } from "./image-picker";
+import type { KeyValueStore } from "./key-value-store";
 import type { NetworkMonitor } from "./network";
 import type { PasskeyService } from "./passkeys";
 import type { PrintingService } from "./printing";
@@ -18,7 +19,9 @@ import type { SharingService } from "./sharing";
 export interface PlatformServices {
   /** The server's origin, without a trailing slash. */
   apiUrl: string;
+  fetch: (request: Request) => Promise<Response>;
   openDatabase: OpenDatabase;
+  keyValueStore: KeyValueStore;
   secureStore: SecureStore;
   files: FileStore;
   imagePicker: ImagePicker;
@@ -30,6 +33,6 @@ export interface PlatformServices {
   printing: PrintingService;
   documentPicker: DocumentPicker;
   crashReporter: CrashReporter;
-  /** A modal date dialog that is open while it is mounted. */
+  /** The system's calendar, open while it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -63,3 +63,14 @@ export const shadows = {
   primaryButton: "0 4px 10px rgba(109,40,217,0.25)",
   selectedSegment: "0 1px 3px rgba(22,15,46,0.12)",
 } as const;
+
+/** A colour's name, or a variant, which stands for its text colour. */
+export type TextColor = ColorName | Variant;
+
+function isVariant(color: TextColor): color is Variant {
+  return color in variantColors;
+}
+
+export function getTextColor(color: TextColor): string {
+  return isVariant(color) ? variantColors[color].text : colors[color];
+}

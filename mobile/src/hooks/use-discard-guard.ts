@@ -1,0 +1,15 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+
+import { useConfirmDiscard } from "./use-confirm";
+
+/** Asks for confirmation before the screen is removed while `hasUnsavedChanges` is true. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): void {
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    if (await confirmDiscard()) {
+      navigation.dispatch(data.action);
+    }
+  });
+}
