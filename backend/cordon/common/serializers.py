@@ -1,5 +1,6 @@
 from datetime import date
 from typing import Any
+from uuid import UUID
 
 from rest_framework import serializers
 from rest_framework.fields import empty
@@ -36,6 +37,15 @@ class TextField(serializers.CharField):
     def to_internal_value(self, data: Any) -> str:
         # CharField would turn a number into text.
         if not isinstance(data, str):
+            self.fail("invalid")
+        return super().to_internal_value(data)
+
+
+class IdField(serializers.UUIDField):
+    """A UUID given as a string; UUIDField would also read a number or a boolean as one."""
+
+    def to_internal_value(self, data: Any) -> UUID:
+        if not isinstance(data, str | UUID):
             self.fail("invalid")
         return super().to_internal_value(data)
 

@@ -1,0 +1,3554 @@
+openapi: 3.1.0
+info:
+  title: Cordon API
+  version: 1.0.0
+paths:
+  /.well-known/apple-app-site-association:
+    get:
+      operationId: getAppleAssociation
+      tags:
+      - .well-known
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /.well-known/assetlinks.json:
+    get:
+      operationId: getAndroidAssociation
+      tags:
+      - .well-known
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  type: object
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/passkeys:
+    get:
+      operationId: listPasskeys
+      tags:
+      - auth
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Passkey'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/passkeys/{id}:
+    delete:
+      operationId: deletePasskey
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - auth
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/passkeys/assert:
+    post:
+      operationId: assertPasskey
+      description: Limits requests per IP address, generously, because a whole shift
+        shares one NAT.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasskeyAssertionRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignIn'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/passkeys/assert-options:
+    post:
+      operationId: startPasskeyAssertion
+      description: Limits requests per IP address, generously, because a whole shift
+        shares one NAT.
+      tags:
+      - auth
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PasskeyCeremony'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/passkeys/register:
+    post:
+      operationId: registerPasskey
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasskeyRegistrationRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Passkey'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/passkeys/register-options:
+    post:
+      operationId: startPasskeyRegistration
+      tags:
+      - auth
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PasskeyCeremony'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/request-code:
+    post:
+      operationId: requestCode
+      description: Limits requests per IP address, generously, because a whole shift
+        shares one NAT.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailAddressRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/verify-code:
+    post:
+      operationId: verifyCode
+      description: Limits requests per IP address, generously, because a whole shift
+        shares one NAT.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignIn'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /dashboard:
+    get:
+      operationId: getDashboard
+      parameters:
+      - in: query
+        name: category
+        schema:
+          enum:
+          - Safety
+          - Health
+          - Environment
+          - NearMiss
+          type: string
+          x-spec-enum-id: 633ff375e42fdc54
+          minLength: 1
+      - in: query
+        name: days
+        schema:
+          type: integer
+          maximum: 1096
+          minimum: 1
+          default: 90
+        description: The length of the range when `from` is absent.
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: plant
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: 'Default: today in plant time.'
+      tags:
+      - dashboard
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dashboard'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /devices:
+    post:
+      operationId: registerDevice
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /devices/unregister:
+    post:
+      operationId: unregisterDevice
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceTokenRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /exports/hazards.csv:
+    get:
+      operationId: exportHazardsCsv
+      parameters:
+      - in: query
+        name: ackDueFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: ackDueTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: ackOnTime
+        schema:
+          type: boolean
+      - in: query
+        name: category
+        schema:
+          enum:
+          - Safety
+          - Health
+          - Environment
+          - NearMiss
+          type: string
+          x-spec-enum-id: 633ff375e42fdc54
+          minLength: 1
+      - in: query
+        name: closeDueFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: closeDueTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: closedFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: closedTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: controlType
+        schema:
+          enum:
+          - elimination
+          - substitution
+          - engineering
+          - administrative
+          - ppe
+          type: string
+          x-spec-enum-id: 112bf4a080bb8bc8
+          minLength: 1
+      - in: query
+        name: escalated
+        schema:
+          type: boolean
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: list
+        schema:
+          enum:
+          - mine
+          - tasks
+          - review
+          - escalations
+          type: string
+          x-spec-enum-id: ddf7170abd58ee8b
+          minLength: 1
+      - in: query
+        name: onTime
+        schema:
+          type: boolean
+      - in: query
+        name: overdue
+        schema:
+          type: boolean
+      - in: query
+        name: ownPlants
+        schema:
+          type: boolean
+      - in: query
+        name: plant
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: recurring
+        schema:
+          type: boolean
+      - in: query
+        name: reportedBefore
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: risk
+        schema:
+          enum:
+          - High
+          - Medium
+          - Low
+          type: string
+          x-spec-enum-id: 7585ef28afdca323
+          minLength: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      - in: query
+        name: state
+        schema:
+          enum:
+          - open
+          - closed
+          - valid
+          type: string
+          x-spec-enum-id: 3ebd220686877d02
+          minLength: 1
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            enum:
+            - Reported
+            - Assigned
+            - Acknowledged
+            - PendingValidation
+            - Returned
+            - Closed
+            - Invalid
+            type: string
+            x-spec-enum-id: b3a859d1060545f1
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: zone
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - exports
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /exports/hazards.xlsx:
+    get:
+      operationId: exportHazardsXlsx
+      parameters:
+      - in: query
+        name: ackDueFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: ackDueTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: ackOnTime
+        schema:
+          type: boolean
+      - in: query
+        name: category
+        schema:
+          enum:
+          - Safety
+          - Health
+          - Environment
+          - NearMiss
+          type: string
+          x-spec-enum-id: 633ff375e42fdc54
+          minLength: 1
+      - in: query
+        name: closeDueFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: closeDueTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: closedFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: closedTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: controlType
+        schema:
+          enum:
+          - elimination
+          - substitution
+          - engineering
+          - administrative
+          - ppe
+          type: string
+          x-spec-enum-id: 112bf4a080bb8bc8
+          minLength: 1
+      - in: query
+        name: escalated
+        schema:
+          type: boolean
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: list
+        schema:
+          enum:
+          - mine
+          - tasks
+          - review
+          - escalations
+          type: string
+          x-spec-enum-id: ddf7170abd58ee8b
+          minLength: 1
+      - in: query
+        name: onTime
+        schema:
+          type: boolean
+      - in: query
+        name: overdue
+        schema:
+          type: boolean
+      - in: query
+        name: ownPlants
+        schema:
+          type: boolean
+      - in: query
+        name: plant
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: recurring
+        schema:
+          type: boolean
+      - in: query
+        name: reportedBefore
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: risk
+        schema:
+          enum:
+          - High
+          - Medium
+          - Low
+          type: string
+          x-spec-enum-id: 7585ef28afdca323
+          minLength: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      - in: query
+        name: state
+        schema:
+          enum:
+          - open
+          - closed
+          - valid
+          type: string
+          x-spec-enum-id: 3ebd220686877d02
+          minLength: 1
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            enum:
+            - Reported
+            - Assigned
+            - Acknowledged
+            - PendingValidation
+            - Returned
+            - Closed
+            - Invalid
+            type: string
+            x-spec-enum-id: b3a859d1060545f1
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: zone
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - exports
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /exports/hazards/{hazard_id}.pdf:
+    get:
+      operationId: exportHazardPdf
+      parameters:
+      - in: path
+        name: hazard_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /hazards:
+    get:
+      operationId: listHazards
+      parameters:
+      - in: query
+        name: ackDueFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: ackDueTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: ackOnTime
+        schema:
+          type: boolean
+      - in: query
+        name: category
+        schema:
+          enum:
+          - Safety
+          - Health
+          - Environment
+          - NearMiss
+          type: string
+          x-spec-enum-id: 633ff375e42fdc54
+          minLength: 1
+      - in: query
+        name: closeDueFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: closeDueTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: closedFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: closedTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: controlType
+        schema:
+          enum:
+          - elimination
+          - substitution
+          - engineering
+          - administrative
+          - ppe
+          type: string
+          x-spec-enum-id: 112bf4a080bb8bc8
+          minLength: 1
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          format: uuid
+        description: nextCursor of the previous page.
+      - in: query
+        name: escalated
+        schema:
+          type: boolean
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+      - in: query
+        name: list
+        schema:
+          enum:
+          - mine
+          - tasks
+          - review
+          - escalations
+          type: string
+          x-spec-enum-id: ddf7170abd58ee8b
+          minLength: 1
+      - in: query
+        name: onTime
+        schema:
+          type: boolean
+      - in: query
+        name: overdue
+        schema:
+          type: boolean
+      - in: query
+        name: ownPlants
+        schema:
+          type: boolean
+      - in: query
+        name: plant
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: recurring
+        schema:
+          type: boolean
+      - in: query
+        name: reportedBefore
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: risk
+        schema:
+          enum:
+          - High
+          - Medium
+          - Low
+          type: string
+          x-spec-enum-id: 7585ef28afdca323
+          minLength: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      - in: query
+        name: state
+        schema:
+          enum:
+          - open
+          - closed
+          - valid
+          type: string
+          x-spec-enum-id: 3ebd220686877d02
+          minLength: 1
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            enum:
+            - Reported
+            - Assigned
+            - Acknowledged
+            - PendingValidation
+            - Returned
+            - Closed
+            - Invalid
+            type: string
+            x-spec-enum-id: b3a859d1060545f1
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: zone
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - hazards
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HazardPage'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /hazards/{id}:
+    get:
+      operationId: getHazard
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - hazards
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Hazard'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /health:
+    get:
+      operationId: getHealth
+      description: 200 whenever the process can query the database. A stalled SLA
+        job does not fail it, because a load balancer would then stop sending reports
+        to the server.
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /me:
+    get:
+      operationId: getCurrentUser
+      tags:
+      - me
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updatePreferences
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPreferencesRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentUser'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notifications:
+    get:
+      operationId: listNotifications
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: language
+        schema:
+          enum:
+          - en
+          - es
+          - hi
+          type: string
+          x-spec-enum-id: a10145fb4fd06cd8
+          minLength: 1
+        description: Defaults to the user's language.
+      tags:
+      - notifications
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPage'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notifications/read:
+    post:
+      operationId: markNotificationsRead
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkReadRequest'
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /photos:
+    post:
+      operationId: uploadPhoto
+      tags:
+      - photos
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoUploadRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UploadedPhoto'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /photos/{id}:
+    get:
+      operationId: getPhoto
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: size
+        schema:
+          enum:
+          - full
+          - thumbnail
+          type: string
+          x-spec-enum-id: 1934a75761ee1e9f
+          minLength: 1
+      tags:
+      - photos
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /reference:
+    get:
+      operationId: getReference
+      tags:
+      - reference
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Reference'
+          description: ''
+        '304':
+          description: The ETag in If-None-Match is current.
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/open-summaries:
+    get:
+      operationId: listOpenSummaries
+      tags:
+      - sync
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OpenSummaryList'
+          description: ''
+        '304':
+          description: The ETag in If-None-Match is current.
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/pull:
+    get:
+      operationId: pullChanges
+      parameters:
+      - in: query
+        name: since
+        schema:
+          type: string
+          maxLength: 200
+      tags:
+      - sync
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PullResponse'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sync/push:
+    post:
+      operationId: pushChanges
+      description: The HTTP status is 200 if every change succeeded, else that of
+        the first failure. A fault of the request as a whole has the error envelope
+        and applies nothing.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PushResponse'
+          description: ''
+        4XX:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PushFailure'
+          description: ''
+components:
+  schemas:
+    AcknowledgeHazardChangeRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - acknowledge_hazard
+          type: string
+          x-spec-enum-id: 627c78a2e1d74bd3
+        hazardId:
+          type: string
+          format: uuid
+        version:
+          type:
+          - integer
+          - 'null'
+          minimum: 0
+          description: The hazard version that the change was based on.
+        occurredAt:
+          type: string
+          format: date-time
+        payload:
+          type: object
+          additionalProperties: {}
+      required:
+      - hazardId
+      - id
+      - occurredAt
+      - type
+    AddActionChangeRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - add_action
+          type: string
+          x-spec-enum-id: 78ce328a068540e6
+        hazardId:
+          type: string
+          format: uuid
+        version:
+          type:
+          - integer
+          - 'null'
+          minimum: 0
+          description: The hazard version that the change was based on.
+        occurredAt:
+          type: string
+          format: date-time
+        payload:
+          $ref: '#/components/schemas/AddActionPayloadRequest'
+      required:
+      - hazardId
+      - id
+      - occurredAt
+      - payload
+      - type
+    AddActionPayloadRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        actionId:
+          type: string
+          format: uuid
+        description:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        beforePhotoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+          minItems: 0
+        afterPhotoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+          minItems: 1
+        completedOn:
+          type: string
+          format: date
+        controlType:
+          enum:
+          - elimination
+          - substitution
+          - engineering
+          - administrative
+          - ppe
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: 112bf4a080bb8bc8
+        rootCause:
+          type:
+          - string
+          - 'null'
+          maxLength: 2000
+      required:
+      - actionId
+      - afterPhotoIds
+      - completedOn
+      - description
+    AddCommentChangeRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - add_comment
+          type: string
+          x-spec-enum-id: ff198af6debe28b1
+        hazardId:
+          type: string
+          format: uuid
+        version:
+          type:
+          - integer
+          - 'null'
+          minimum: 0
+          description: The hazard version that the change was based on.
+        occurredAt:
+          type: string
+          format: date-time
+        payload:
+          $ref: '#/components/schemas/AddCommentPayloadRequest'
+      required:
+      - hazardId
+      - id
+      - occurredAt
+      - payload
+      - type
+    AddCommentPayloadRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - text
+    AssignHazardChangeRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - assign_hazard
+          type: string
+          x-spec-enum-id: 98fcb15019c53f63
+        hazardId:
+          type: string
+          format: uuid
+        version:
+          type:
+          - integer
+          - 'null'
+          minimum: 0
+          description: The hazard version that the change was based on.
+        occurredAt:
+          type: string
+          format: date-time
+        payload:
+          $ref: '#/components/schemas/AssignHazardPayloadRequest'
+      required:
+      - hazardId
+      - id
+      - occurredAt
+      - payload
+      - type
+    AssignHazardPayloadRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        assigneeId:
+          type: string
+          format: uuid
+        note:
+          type:
+          - string
+          - 'null'
+          maxLength: 2000
+      required:
+      - assigneeId
+    CategoryBar:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        count:
+          type: integer
+        filter:
+          $ref: '#/components/schemas/HazardFilter'
+        category:
+          enum:
+          - Safety
+          - Health
+          - Environment
+          - NearMiss
+          type: string
+          x-spec-enum-id: 633ff375e42fdc54
+      required:
+      - category
+      - count
+      - filter
+    ChangeRequest:
+      oneOf:
+      - $ref: '#/components/schemas/CreateHazardChangeRequest'
+      - $ref: '#/components/schemas/ReviewHazardChangeRequest'
+      - $ref: '#/components/schemas/RejectHazardChangeRequest'
+      - $ref: '#/components/schemas/AssignHazardChangeRequest'
+      - $ref: '#/components/schemas/AcknowledgeHazardChangeRequest'
+      - $ref: '#/components/schemas/AddActionChangeRequest'
+      - $ref: '#/components/schemas/SubmitForValidationChangeRequest'
+      - $ref: '#/components/schemas/ReturnHazardChangeRequest'
+      - $ref: '#/components/schemas/CloseHazardChangeRequest'
+      - $ref: '#/components/schemas/AddCommentChangeRequest'
+      - $ref: '#/components/schemas/ConfirmHazardChangeRequest'
+      - $ref: '#/components/schemas/RecordFirstResponseChangeRequest'
+      discriminator:
+        propertyName: type
+        mapping:
+          create_hazard: '#/components/schemas/CreateHazardChangeRequest'
+          review_hazard: '#/components/schemas/ReviewHazardChangeRequest'
+          reject_hazard: '#/components/schemas/RejectHazardChangeRequest'
+          assign_hazard: '#/components/schemas/AssignHazardChangeRequest'
+          acknowledge_hazard: '#/components/schemas/AcknowledgeHazardChangeRequest'
+          add_action: '#/components/schemas/AddActionChangeRequest'
+          submit_for_validation: '#/components/schemas/SubmitForValidationChangeRequest'
+          return_hazard: '#/components/schemas/ReturnHazardChangeRequest'
+          close_hazard: '#/components/schemas/CloseHazardChangeRequest'
+          add_comment: '#/components/schemas/AddCommentChangeRequest'
+          confirm_hazard: '#/components/schemas/ConfirmHazardChangeRequest'
+          record_first_response: '#/components/schemas/RecordFirstResponseChangeRequest'
+    ChangeResult:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          type: integer
+        hazard:
+          allOf:
+          - $ref: '#/components/schemas/Hazard'
+          description: Its state after the whole batch.
+        error:
+          $ref: '#/components/schemas/Error'
+      required:
+      - id
+      - status
+    CloseHazardChangeRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - close_hazard
+          type: string
+          x-spec-enum-id: 69a4d22a66077574
+        hazardId:
+          type: string
+          format: uuid
+        version:
+          type:
+          - integer
+          - 'null'
+          minimum: 0
+          description: The hazard version that the change was based on.
+        occurredAt:
+          type: string
+          format: date-time
+        payload:
+          $ref: '#/components/schemas/CloseHazardPayloadRequest'
+      required:
+      - hazardId
+      - id
+      - occurredAt
+      - payload
+      - type
+    CloseHazardPayloadRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        note:
+          type:
+          - string
+          - 'null'
+          maxLength: 2000
+    Compliance:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        compliancePercent:
+          type:
+          - number
+          - 'null'
+          format: double
+        dueCount:
+          type: integer
+        dueFilter:
+          $ref: '#/components/schemas/HazardFilter'
+        onTimeCount:
+          type: integer
+        onTimeFilter:
+          $ref: '#/components/schemas/HazardFilter'
+        lateCount:
+          type: integer
+        lateFilter:
+          $ref: '#/components/schemas/HazardFilter'
+      required:
+      - compliancePercent
+      - dueCount
+      - dueFilter
+      - lateCount
+      - lateFilter
+      - onTimeCount
+      - onTimeFilter
+    ConfirmHazardChangeRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - confirm_hazard
+          type: string
+          x-spec-enum-id: b758cb6c6be5c532
+        hazardId:
+          type: string
+          format: uuid
+        version:
+          type:
+          - integer
+          - 'null'
+          minimum: 0
+          description: The hazard version that the change was based on.
+        occurredAt:
+          type: string
+          format: date-time
+        payload:
+          type: object
+          additionalProperties: {}
+      required:
+      - hazardId
+      - id
+      - occurredAt
+      - type
+    ControlTypeBar:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        count:
+          type: integer
+        filter:
+          $ref: '#/components/schemas/HazardFilter'
+        controlType:
+          enum:
+          - elimination
+          - substitution
+          - engineering
+          - administrative
+          - ppe
+          type: string
+          x-spec-enum-id: 112bf4a080bb8bc8
+      required:
+      - controlType
+      - count
+      - filter
+    CreateHazardChangeRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - create_hazard
+          type: string
+          x-spec-enum-id: adac49dd753ca850
+        hazardId:
+          type: string
+          format: uuid
+        version:
+          type:
+          - integer
+          - 'null'
+          minimum: 0
+          description: The hazard version that the change was based on.
+        occurredAt:
+          type: string
+          format: date-time
+        payload:
+          $ref: '#/components/schemas/CreateHazardPayloadRequest'
+      required:
+      - hazardId
+      - id
+      - occurredAt
+      - payload
+      - type
+    CreateHazardPayloadRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        zoneId:
+          type: string
+          format: uuid
+        category:
+          enum:
+          - Safety
+          - Health
+          - Environment
+          - NearMiss
+          type: string
+          x-spec-enum-id: 633ff375e42fdc54
+        risk:
+          enum:
+          - High
+          - Medium
+          - Low
+          type: string
+          x-spec-enum-id: 7585ef28afdca323
+        description:
+          type: string
+          minLength: 10
+          maxLength: 2000
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5
+          minItems: 1
+        confidential:
+          type: boolean
+      required:
+      - category
+      - description
+      - photoIds
+      - risk
+      - zoneId
+    CurrentUser:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        email:
+          type: string
+        phone:
+          type: string
+        roles:
+          type: array
+          items:
+            enum:
+            - reporter
+            - assignee
+            - ehs
+            - hod
+            - management
+            - admin
+            type: string
+            x-spec-enum-id: e6f8ad37302a15b2
+        plantIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        zoneIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        hodUserId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        active:
+          type: boolean
+        pushEnabled:
+          type: boolean
+        language:
+          enum:
+          - en
+          - es
+          - hi
+          type: string
+          x-spec-enum-id: a10145fb4fd06cd8
+      required:
+      - active
+      - email
+      - hodUserId
+      - id
+      - language
+      - name
+      - phone
+      - plantIds
+      - pushEnabled
+      - roles
+      - zoneIds
+    Dashboard:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        identifiedCount:
+          type: integer
+        identifiedFilter:
+          $ref: '#/components/schemas/HazardFilter'
+        openCount:
+          type: integer
+        openFilter:
+          $ref: '#/components/schemas/HazardFilter'
+        closedCount:
+          type: integer
+          description: Reported in the range and closed now.
+        closedFilter:
+          $ref: '#/components/schemas/HazardFilter'
+        olderOpenCount:
+          type: integer
+        olderOpenFilter:
+          $ref: '#/components/schemas/HazardFilter'
+        overdueCount:
+          type: integer
+        overdueFilter:
+          $ref: '#/components/schemas/HazardFilter'
+        closureCount:
+          type: integer
+          description: Closed in the range, whenever reported.
+        closureFilter:
+          $ref: '#/components/schemas/HazardFilter'
+        medianCloseMinutes:
+          type:
+          - integer
+          - 'null'
+        slaCompliance:
+          $ref: '#/components/schemas/Compliance'
+        ackCompliance:
+          $ref: '#/components/schemas/Compliance'
+        previous:
+          $ref: '#/components/schemas/PreviousPeriod'
+        weeks:
+          type: array
+          items:
+            $ref: '#/components/schemas/DashboardWeek'
+        openByRisk:
+          type: array
+          items:
+            $ref: '#/components/schemas/RiskBar'
+        byPlant:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlantBar'
+        byZone:
+          type: array
+          items:
+            $ref: '#/components/schemas/ZoneBar'
+        byCategory:
+          type: array
+          items:
+            $ref: '#/components/schemas/CategoryBar'
+        byControlType:
+          type: array
+          items:
+            $ref: '#/components/schemas/ControlTypeBar'
+        recurringZones:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecurringZoneBar'
+      required:
+      - ackCompliance
+      - byCategory
+      - byControlType
+      - byPlant
+      - byZone
+      - closedCount
+      - closedFilter
+      - closureCount
+      - closureFilter
+      - from
+      - identifiedCount
+      - identifiedFilter
+      - medianCloseMinutes
+      - olderOpenCount
+      - olderOpenFilter
+      - openByRisk
+      - openCount
+      - openFilter
+      - overdueCount
+      - overdueFilter
+      - previous
+      - recurringZones
+      - slaCompliance
+      - to
+      - weeks
+    DashboardWeek:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        identifiedCount:
+          type: integer
+        identifiedFilter:
+          $ref: '#/components/schemas/HazardFilter'
+        highRiskCount:
+          type: integer
+        highRiskFilter:
+          $ref: '#/components/schemas/HazardFilter'
+        closedCount:
+          type: integer
+        closedFilter:
+          $ref: '#/components/schemas/HazardFilter'
+      required:
+      - closedCount
+      - closedFilter
+      - from
+      - highRiskCount
+      - highRiskFilter
+      - identifiedCount
+      - identifiedFilter
+      - to
+    DeviceRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 1024
+          pattern: ^[A-Za-z0-9_:-]+$
+        platform:
+          enum:
+          - ios
+          - android
+          type: string
+          x-spec-enum-id: 1adac1a0e8d1116f
+      required:
+      - platform
+      - token
+    DeviceTokenRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 1024
+          pattern: ^[A-Za-z0-9_:-]+$
+      required:
+      - token
+    EarlierFix:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        refNo:
+          type: string
+        closedAt:
+          type: string
+          format: date-time
+        description:
+          type: string
+        controlType:
+          enum:
+          - elimination
+          - substitution
+          - engineering
+          - administrative
+          - ppe
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: 112bf4a080bb8bc8
+      required:
+      - closedAt
+      - controlType
+      - description
+      - refNo
+    EmailAddressRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    Error:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - message
+    ErrorResponse:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        error:
+          $ref: '#/components/schemas/Error'
+      required:
+      - error
+    FieldChange:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        field:
+          type: string
+        oldValue:
+          type:
+          - string
+          - 'null'
+        newValue:
+          type:
+          - string
+          - 'null'
+      required:
+      - field
+      - newValue
+      - oldValue
+    Hazard:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        refNo:
+          type: string
+        version:
+          type: integer
+        revision:
+          type: integer
+          description: Rises with every change, versioned or not.
+        status:
+          enum:
+          - Reported
+          - Assigned
+          - Acknowledged
+          - PendingValidation
+          - Returned
+          - Closed
+          - Invalid
+          type: string
+          x-spec-enum-id: b3a859d1060545f1
+        category:
+          enum:
+          - Safety
+          - Health
+          - Environment
+          - NearMiss
+          type: string
+          x-spec-enum-id: 633ff375e42fdc54
+        risk:
+          enum:
+          - High
+          - Medium
+          - Low
+          type: string
+          x-spec-enum-id: 7585ef28afdca323
+        reportedRisk:
+          enum:
+          - High
+          - Medium
+          - Low
+          type: string
+          x-spec-enum-id: 7585ef28afdca323
+        description:
+          type: string
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        plantId:
+          type: string
+          format: uuid
+        areaId:
+          type: string
+          format: uuid
+        zoneId:
+          type: string
+          format: uuid
+        plantName:
+          type: string
+        areaName:
+          type: string
+        zoneName:
+          type: string
+        reporterId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        reporterName:
+          type:
+          - string
+          - 'null'
+        confidential:
+          type: boolean
+        assigneeId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        assigneeName:
+          type:
+          - string
+          - 'null'
+        recurring:
+          type: boolean
+        riskNote:
+          type:
+          - string
+          - 'null'
+        likelihood:
+          type:
+          - integer
+          - 'null'
+        severity:
+          type:
+          - integer
+          - 'null'
+        reportedAt:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+        acknowledgedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        ackDueAt:
+          type: string
+          format: date-time
+        closeDueAt:
+          type: string
+          format: date-time
+        warnPercent:
+          type: integer
+        closedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        escalationLevel:
+          type: integer
+        returnCount:
+          type: integer
+        confirmationCount:
+          type: integer
+        duplicateOfRefNo:
+          type:
+          - string
+          - 'null'
+        adminMayValidate:
+          type: boolean
+        actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/HazardAction'
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/HazardEvent'
+        comments:
+          type: array
+          items:
+            $ref: '#/components/schemas/HazardComment'
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/HazardPhoto'
+        earlierFixes:
+          type: array
+          items:
+            $ref: '#/components/schemas/EarlierFix'
+      required:
+      - ackDueAt
+      - acknowledgedAt
+      - actions
+      - adminMayValidate
+      - areaId
+      - areaName
+      - assigneeId
+      - assigneeName
+      - category
+      - closeDueAt
+      - closedAt
+      - comments
+      - confidential
+      - confirmationCount
+      - description
+      - duplicateOfRefNo
+      - earlierFixes
+      - escalationLevel
+      - events
+      - id
+      - likelihood
+      - photoIds
+      - photos
+      - plantId
+      - plantName
+      - receivedAt
+      - recurring
+      - refNo
+      - reportedAt
+      - reportedRisk
+      - reporterId
+      - reporterName
+      - returnCount
+      - revision
+      - risk
+      - riskNote
+      - severity
+      - status
+      - version
+      - warnPercent
+      - zoneId
+      - zoneName
+    HazardAction:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        byUserId:
+          type: string
+          format: uuid
+        byUserName:
+          type: string
+        description:
+          type: string
+        beforePhotoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        afterPhotoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        completedOn:
+          type: string
+          format: date
+        createdAt:
+          type: string
+          format: date-time
+        returnCount:
+          type: integer
+          description: The hazard's when the action was added.
+        controlType:
+          enum:
+          - elimination
+          - substitution
+          - engineering
+          - administrative
+          - ppe
+          - null
+          type:
+          - string
+          - 'null'
+          x-spec-enum-id: 112bf4a080bb8bc8
+        rootCause:
+          type:
+          - string
+          - 'null'
+      required:
+      - afterPhotoIds
+      - beforePhotoIds
+      - byUserId
+      - byUserName
+      - completedOn
+      - controlType
+      - createdAt
+      - description
+      - id
+      - returnCount
+      - rootCause
+    HazardComment:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of the add_comment change.
+        authorId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        authorName:
+          type:
+          - string
+          - 'null'
+        text:
+          type: string
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - authorId
+      - authorName
+      - id
+      - text
+    HazardEvent:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - reported
+          - reviewed
+          - rejected
+          - assigned
+          - acknowledged
+          - first_response
+          - action
+          - submitted
+          - returned
+          - closed
+          - sla_warning
+          - escalated
+          type: string
+          x-spec-enum-id: 7da5f429b95fe7bc
+        actorId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        actorName:
+          type:
+          - string
+          - 'null'
+        note:
+          type:
+          - string
+          - 'null'
+        at:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/FieldChange'
+      required:
+      - actorId
+      - actorName
+      - at
+      - changes
+      - id
+      - note
+      - receivedAt
+      - type
+    HazardFilter:
+      type: object
+      description: Dates are inclusive, in the time zone of each hazard's plant.
+      properties:
+        search:
+          type: string
+          maxLength: 200
+        list:
+          enum:
+          - mine
+          - tasks
+          - review
+          - escalations
+          type: string
+          x-spec-enum-id: ddf7170abd58ee8b
+        plant:
+          type: string
+          format: uuid
+        ownPlants:
+          type: boolean
+        zone:
+          type: string
+          format: uuid
+        category:
+          enum:
+          - Safety
+          - Health
+          - Environment
+          - NearMiss
+          type: string
+          x-spec-enum-id: 633ff375e42fdc54
+        risk:
+          enum:
+          - High
+          - Medium
+          - Low
+          type: string
+          x-spec-enum-id: 7585ef28afdca323
+        status:
+          type: array
+          items:
+            enum:
+            - Reported
+            - Assigned
+            - Acknowledged
+            - PendingValidation
+            - Returned
+            - Closed
+            - Invalid
+            type: string
+            x-spec-enum-id: b3a859d1060545f1
+        state:
+          enum:
+          - open
+          - closed
+          - valid
+          type: string
+          x-spec-enum-id: 3ebd220686877d02
+        controlType:
+          enum:
+          - elimination
+          - substitution
+          - engineering
+          - administrative
+          - ppe
+          type: string
+          x-spec-enum-id: 112bf4a080bb8bc8
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        reportedBefore:
+          type: string
+          format: date
+        closedFrom:
+          type: string
+          format: date
+        closedTo:
+          type: string
+          format: date
+        closeDueFrom:
+          type: string
+          format: date
+        closeDueTo:
+          type: string
+          format: date
+        ackDueFrom:
+          type: string
+          format: date
+        ackDueTo:
+          type: string
+          format: date
+        onTime:
+          type: boolean
+        ackOnTime:
+          type: boolean
+        overdue:
+          type: boolean
+        recurring:
+          type: boolean
+        escalated:
+          type: boolean
+    HazardPage:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        hazards:
+          type: array
+          items:
+            $ref: '#/components/schemas/Hazard'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+        totalCount:
+          type: integer
+      required:
+      - hazards
+      - nextCursor
+      - totalCount
+    HazardPhoto:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - hazard
+          - before
+          - after
+          type: string
+          x-spec-enum-id: 616f4ccec8188a9d
+        uploaded:
+          type: boolean
+      required:
+      - id
+      - kind
+      - uploaded
+    Health:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        status:
+          enum:
+          - ok
+          type: string
+          x-spec-enum-id: 1a8344f4f44a3351
+        lastSlaRunAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        slaJobStalled:
+          type: boolean
+      required:
+      - lastSlaRunAt
+      - slaJobStalled
+      - status
+    MarkReadRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+          maxItems: 500
+        upToId:
+          type: string
+          description: Also marks this notification and every older one.
+    Notification:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+        userId:
+          type: string
+          format: uuid
+        hazardId:
+          type: string
+          format: uuid
+        canOpenHazard:
+          type: boolean
+        type:
+          enum:
+          - reported
+          - high_risk
+          - assigned
+          - reviewed
+          - acknowledged
+          - action_added
+          - submitted
+          - returned
+          - closed
+          - rejected
+          - duplicate
+          - comment
+          - first_response
+          - confirmed_closed
+          - validation_needed
+          - sla_warning
+          - escalated_level_1
+          - escalated_level_2
+          type: string
+          x-spec-enum-id: d601e0c9bd5e2f9b
+        title:
+          type: string
+        text:
+          type: string
+        risk:
+          enum:
+          - High
+          - Medium
+          - Low
+          type: string
+          x-spec-enum-id: 7585ef28afdca323
+        read:
+          type: boolean
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - canOpenHazard
+      - hazardId
+      - id
+      - read
+      - risk
+      - text
+      - title
+      - type
+      - userId
+    NotificationPage:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        notifications:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        nextCursor:
+          type:
+          - string
+          - 'null'
+        unreadCount:
+          type: integer
+      required:
+      - nextCursor
+      - notifications
+      - unreadCount
+    OpenSummary:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        zoneId:
+          type: string
+          format: uuid
+        category:
+          enum:
+          - Safety
+          - Health
+          - Environment
+          - NearMiss
+          type: string
+          x-spec-enum-id: 633ff375e42fdc54
+        risk:
+          enum:
+          - High
+          - Medium
+          - Low
+          type: string
+          x-spec-enum-id: 7585ef28afdca323
+        status:
+          enum:
+          - Reported
+          - Assigned
+          - Acknowledged
+          - PendingValidation
+          - Returned
+          - Closed
+          - Invalid
+          type: string
+          x-spec-enum-id: b3a859d1060545f1
+        excerpt:
+          type: string
+        confirmedByMe:
+          type: boolean
+      required:
+      - category
+      - confirmedByMe
+      - excerpt
+      - id
+      - risk
+      - status
+      - zoneId
+    OpenSummaryList:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        summaries:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpenSummary'
+      required:
+      - summaries
+    Passkey:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        lastUsedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - lastUsedAt
+      - name
+    PasskeyAssertionRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        challengeId:
+          type: string
+          format: uuid
+        credential:
+          type: object
+          additionalProperties: {}
+      required:
+      - challengeId
+      - credential
+    PasskeyCeremony:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        challengeId:
+          type: string
+          format: uuid
+        options:
+          type: object
+          additionalProperties: {}
+      required:
+      - challengeId
+      - options
+    PasskeyRegistrationRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        challengeId:
+          type: string
+          format: uuid
+        credential:
+          type: object
+          additionalProperties: {}
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+      required:
+      - challengeId
+      - credential
+      - name
+    PatchedPreferencesRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        pushEnabled:
+          type: boolean
+        language:
+          enum:
+          - en
+          - es
+          - hi
+          type: string
+          x-spec-enum-id: a10145fb4fd06cd8
+    PhotoUploadRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        hazardId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - hazard
+          - before
+          - after
+          type: string
+          x-spec-enum-id: 616f4ccec8188a9d
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+      - hazardId
+      - id
+      - kind
+    PlantBar:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        count:
+          type: integer
+        filter:
+          $ref: '#/components/schemas/HazardFilter'
+        plantId:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - count
+      - filter
+      - name
+      - plantId
+    PreviousPeriod:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        identifiedCount:
+          type: integer
+        closureCount:
+          type: integer
+        medianCloseMinutes:
+          type:
+          - integer
+          - 'null'
+        slaCompliancePercent:
+          type:
+          - number
+          - 'null'
+          format: double
+        ackCompliancePercent:
+          type:
+          - number
+          - 'null'
+          format: double
+      required:
+      - ackCompliancePercent
+      - closureCount
+      - from
+      - identifiedCount
+      - medianCloseMinutes
+      - slaCompliancePercent
+      - to
+    PullResponse:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        hazards:
+          type: array
+          items:
+            $ref: '#/components/schemas/Hazard'
+        removedHazardIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+        remainingCount:
+          type: integer
+        resetRequired:
+          type: boolean
+          description: The cursor is void, and this is the first page of a full pull.
+        serverTime:
+          type: string
+          format: date-time
+      required:
+      - cursor
+      - hasMore
+      - hazards
+      - remainingCount
+      - removedHazardIds
+      - resetRequired
+      - serverTime
+    PushFailure:
+      oneOf:
+      - $ref: '#/components/schemas/PushResponse'
+      - $ref: '#/components/schemas/ErrorResponse'
+    PushRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChangeRequest'
+      required:
+      - changes
+    PushResponse:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChangeResult'
+        serverTime:
+          type: string
+          format: date-time
+      required:
+      - results
+      - serverTime
+    RecordFirstResponseChangeRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - record_first_response
+          type: string
+          x-spec-enum-id: cb2dfd17c7411989
+        hazardId:
+          type: string
+          format: uuid
+        version:
+          type:
+          - integer
+          - 'null'
+          minimum: 0
+          description: The hazard version that the change was based on.
+        occurredAt:
+          type: string
+          format: date-time
+        payload:
+          $ref: '#/components/schemas/RecordFirstResponsePayloadRequest'
+      required:
+      - hazardId
+      - id
+      - occurredAt
+      - payload
+      - type
+    RecordFirstResponsePayloadRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        note:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - note
+    RecurringZoneBar:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        count:
+          type: integer
+        filter:
+          $ref: '#/components/schemas/HazardFilter'
+        zoneId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        areaName:
+          type: string
+        plantName:
+          type: string
+        category:
+          enum:
+          - Safety
+          - Health
+          - Environment
+          - NearMiss
+          type: string
+          x-spec-enum-id: 633ff375e42fdc54
+      required:
+      - areaName
+      - category
+      - count
+      - filter
+      - name
+      - plantName
+      - zoneId
+    Reference:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        plants:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReferencePlant'
+        areas:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReferenceArea'
+        zones:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReferenceZone'
+        users:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReferenceUser'
+        slaSettings:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReferenceSlaSetting'
+      required:
+      - areas
+      - plants
+      - slaSettings
+      - users
+      - zones
+    ReferenceArea:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        plantId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        active:
+          type: boolean
+      required:
+      - active
+      - id
+      - name
+      - plantId
+    ReferencePlant:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        type:
+          enum:
+          - plant
+          - farm
+          - processing
+          - office
+          type: string
+          x-spec-enum-id: 4c37ac5506d899e4
+        timeZone:
+          type: string
+        emergencyPhone:
+          type: string
+        active:
+          type: boolean
+      required:
+      - active
+      - emergencyPhone
+      - id
+      - name
+      - timeZone
+      - type
+    ReferenceSlaSetting:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        risk:
+          enum:
+          - High
+          - Medium
+          - Low
+          type: string
+          x-spec-enum-id: 7585ef28afdca323
+        ackHours:
+          type: integer
+        closeHours:
+          type: integer
+        warnPercent:
+          type: integer
+      required:
+      - ackHours
+      - closeHours
+      - risk
+      - warnPercent
+    ReferenceUser:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        roles:
+          type: array
+          items:
+            enum:
+            - reporter
+            - assignee
+            - ehs
+            - hod
+            - management
+            - admin
+            type: string
+            x-spec-enum-id: e6f8ad37302a15b2
+        plantIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        active:
+          type: boolean
+        phone:
+          type:
+          - string
+          - 'null'
+        email:
+          type:
+          - string
+          - 'null'
+      required:
+      - active
+      - email
+      - id
+      - name
+      - phone
+      - plantIds
+      - roles
+    ReferenceZone:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        areaId:
+          type: string
+          format: uuid
+        plantId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        qrToken:
+          type: string
+        inChargeUserIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        active:
+          type: boolean
+      required:
+      - active
+      - areaId
+      - id
+      - inChargeUserIds
+      - name
+      - plantId
+      - qrToken
+    RefreshTokenRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        refreshToken:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - refreshToken
+    RejectHazardChangeRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - reject_hazard
+          type: string
+          x-spec-enum-id: f138a393d4b5be32
+        hazardId:
+          type: string
+          format: uuid
+        version:
+          type:
+          - integer
+          - 'null'
+          minimum: 0
+          description: The hazard version that the change was based on.
+        occurredAt:
+          type: string
+          format: date-time
+        payload:
+          $ref: '#/components/schemas/RejectHazardPayloadRequest'
+      required:
+      - hazardId
+      - id
+      - occurredAt
+      - payload
+      - type
+    RejectHazardPayloadRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        note:
+          type:
+          - string
+          - 'null'
+          maxLength: 2000
+        duplicateOfId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+    ReturnHazardChangeRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - return_hazard
+          type: string
+          x-spec-enum-id: a86aef47968a7334
+        hazardId:
+          type: string
+          format: uuid
+        version:
+          type:
+          - integer
+          - 'null'
+          minimum: 0
+          description: The hazard version that the change was based on.
+        occurredAt:
+          type: string
+          format: date-time
+        payload:
+          $ref: '#/components/schemas/ReturnHazardPayloadRequest'
+      required:
+      - hazardId
+      - id
+      - occurredAt
+      - payload
+      - type
+    ReturnHazardPayloadRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        note:
+          type: string
+          minLength: 10
+          maxLength: 2000
+      required:
+      - note
+    ReviewHazardChangeRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - review_hazard
+          type: string
+          x-spec-enum-id: b87c980e40d7aee6
+        hazardId:
+          type: string
+          format: uuid
+        version:
+          type:
+          - integer
+          - 'null'
+          minimum: 0
+          description: The hazard version that the change was based on.
+        occurredAt:
+          type: string
+          format: date-time
+        payload:
+          $ref: '#/components/schemas/ReviewHazardPayloadRequest'
+      required:
+      - hazardId
+      - id
+      - occurredAt
+      - payload
+      - type
+    ReviewHazardPayloadRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        category:
+          enum:
+          - Safety
+          - Health
+          - Environment
+          - NearMiss
+          type: string
+          x-spec-enum-id: 633ff375e42fdc54
+        risk:
+          enum:
+          - High
+          - Medium
+          - Low
+          type: string
+          x-spec-enum-id: 7585ef28afdca323
+        riskNote:
+          type:
+          - string
+          - 'null'
+          maxLength: 2000
+        assigneeId:
+          type: string
+          format: uuid
+        recurring:
+          type: boolean
+          description: Only when changed by hand.
+        zoneId:
+          type: string
+          format: uuid
+        likelihood:
+          type:
+          - integer
+          - 'null'
+          maximum: 5
+          minimum: 1
+        severity:
+          type:
+          - integer
+          - 'null'
+          maximum: 5
+          minimum: 1
+      required:
+      - assigneeId
+      - category
+      - risk
+    RiskBar:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        count:
+          type: integer
+        filter:
+          $ref: '#/components/schemas/HazardFilter'
+        risk:
+          enum:
+          - High
+          - Medium
+          - Low
+          type: string
+          x-spec-enum-id: 7585ef28afdca323
+      required:
+      - count
+      - filter
+      - risk
+    SignIn:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+        user:
+          $ref: '#/components/schemas/CurrentUser'
+      required:
+      - accessToken
+      - refreshToken
+      - user
+    SignInCodeRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+      required:
+      - code
+      - email
+    SubmitForValidationChangeRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - submit_for_validation
+          type: string
+          x-spec-enum-id: 85992ea43c3ebd3f
+        hazardId:
+          type: string
+          format: uuid
+        version:
+          type:
+          - integer
+          - 'null'
+          minimum: 0
+          description: The hazard version that the change was based on.
+        occurredAt:
+          type: string
+          format: date-time
+        payload:
+          type: object
+          additionalProperties: {}
+      required:
+      - hazardId
+      - id
+      - occurredAt
+      - type
+    TokenPair:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+      required:
+      - accessToken
+      - refreshToken
+    UploadedPhoto:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        remoteId:
+          type: string
+          format: uuid
+      required:
+      - remoteId
+    ZoneBar:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        count:
+          type: integer
+        filter:
+          $ref: '#/components/schemas/HazardFilter'
+        zoneId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        areaName:
+          type: string
+        plantName:
+          type: string
+      required:
+      - areaName
+      - count
+      - filter
+      - name
+      - plantName
+      - zoneId
+  securitySchemes:
+    accessToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT

@@ -1,0 +1,2392 @@
+// Generated from backend/openapi.yaml by `npm run generate:api`.
+
+export interface paths {
+    "/.well-known/apple-app-site-association": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getAppleAssociation"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/.well-known/assetlinks.json": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getAndroidAssociation"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/passkeys": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listPasskeys"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/passkeys/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete: operations["deletePasskey"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/passkeys/assert": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description Limits requests per IP address, generously, because a whole shift shares one NAT. */
+        post: operations["assertPasskey"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/passkeys/assert-options": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description Limits requests per IP address, generously, because a whole shift shares one NAT. */
+        post: operations["startPasskeyAssertion"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/passkeys/register": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["registerPasskey"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/passkeys/register-options": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["startPasskeyRegistration"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/refresh": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["refreshSession"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/request-code": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description Limits requests per IP address, generously, because a whole shift shares one NAT. */
+        post: operations["requestCode"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/sign-out": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["signOut"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/verify-code": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description Limits requests per IP address, generously, because a whole shift shares one NAT. */
+        post: operations["verifyCode"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/dashboard": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getDashboard"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/devices": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["registerDevice"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/devices/unregister": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["unregisterDevice"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/exports/hazards.csv": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["exportHazardsCsv"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/exports/hazards.xlsx": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["exportHazardsXlsx"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/exports/hazards/{hazard_id}.pdf": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["exportHazardPdf"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/hazards": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listHazards"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/hazards/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getHazard"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description 200 whenever the process can query the database. A stalled SLA job does not fail it, because a load balancer would then stop sending reports to the server. */
+        get: operations["getHealth"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getCurrentUser"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch: operations["updatePreferences"];
+        trace?: never;
+    };
+    "/notifications": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listNotifications"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/notifications/read": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["markNotificationsRead"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/photos": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["uploadPhoto"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/photos/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getPhoto"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reference": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getReference"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sync/open-summaries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listOpenSummaries"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sync/pull": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["pullChanges"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sync/push": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description The HTTP status is 200 if every change succeeded, else that of the first failure. A fault of the request as a whole has the error envelope and applies nothing. */
+        post: operations["pushChanges"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AcknowledgeHazardChangeRequest: {
+            /** Format: uuid */
+            id: string;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "acknowledge_hazard";
+            /** Format: uuid */
+            hazardId: string;
+            /** @description The hazard version that the change was based on. */
+            version?: number | null;
+            /** Format: date-time */
+            occurredAt: string;
+            payload?: {
+                [key: string]: unknown;
+            };
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AddActionChangeRequest: {
+            /** Format: uuid */
+            id: string;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "add_action";
+            /** Format: uuid */
+            hazardId: string;
+            /** @description The hazard version that the change was based on. */
+            version?: number | null;
+            /** Format: date-time */
+            occurredAt: string;
+            payload: components["schemas"]["AddActionPayloadRequest"];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AddActionPayloadRequest: {
+            /** Format: uuid */
+            actionId: string;
+            description: string;
+            beforePhotoIds?: string[];
+            afterPhotoIds: string[];
+            /** Format: date */
+            completedOn: string;
+            /** @enum {string|null} */
+            controlType?: "elimination" | "substitution" | "engineering" | "administrative" | "ppe" | null;
+            rootCause?: string | null;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AddCommentChangeRequest: {
+            /** Format: uuid */
+            id: string;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "add_comment";
+            /** Format: uuid */
+            hazardId: string;
+            /** @description The hazard version that the change was based on. */
+            version?: number | null;
+            /** Format: date-time */
+            occurredAt: string;
+            payload: components["schemas"]["AddCommentPayloadRequest"];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AddCommentPayloadRequest: {
+            text: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AssignHazardChangeRequest: {
+            /** Format: uuid */
+            id: string;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "assign_hazard";
+            /** Format: uuid */
+            hazardId: string;
+            /** @description The hazard version that the change was based on. */
+            version?: number | null;
+            /** Format: date-time */
+            occurredAt: string;
+            payload: components["schemas"]["AssignHazardPayloadRequest"];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AssignHazardPayloadRequest: {
+            /** Format: uuid */
+            assigneeId: string;
+            note?: string | null;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        CategoryBar: {
+            count: number;
+            filter: components["schemas"]["HazardFilter"];
+            /** @enum {string} */
+            category: "Safety" | "Health" | "Environment" | "NearMiss";
+        };
+        ChangeRequest: components["schemas"]["CreateHazardChangeRequest"] | components["schemas"]["ReviewHazardChangeRequest"] | components["schemas"]["RejectHazardChangeRequest"] | components["schemas"]["AssignHazardChangeRequest"] | components["schemas"]["AcknowledgeHazardChangeRequest"] | components["schemas"]["AddActionChangeRequest"] | components["schemas"]["SubmitForValidationChangeRequest"] | components["schemas"]["ReturnHazardChangeRequest"] | components["schemas"]["CloseHazardChangeRequest"] | components["schemas"]["AddCommentChangeRequest"] | components["schemas"]["ConfirmHazardChangeRequest"] | components["schemas"]["RecordFirstResponseChangeRequest"];
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        ChangeResult: {
+            /** Format: uuid */
+            id: string;
+            status: number;
+            /** @description Its state after the whole batch. */
+            hazard?: components["schemas"]["Hazard"];
+            error?: components["schemas"]["Error"];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        CloseHazardChangeRequest: {
+            /** Format: uuid */
+            id: string;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "close_hazard";
+            /** Format: uuid */
+            hazardId: string;
+            /** @description The hazard version that the change was based on. */
+            version?: number | null;
+            /** Format: date-time */
+            occurredAt: string;
+            payload: components["schemas"]["CloseHazardPayloadRequest"];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        CloseHazardPayloadRequest: {
+            note?: string | null;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        Compliance: {
+            /** Format: double */
+            compliancePercent: number | null;
+            dueCount: number;
+            dueFilter: components["schemas"]["HazardFilter"];
+            onTimeCount: number;
+            onTimeFilter: components["schemas"]["HazardFilter"];
+            lateCount: number;
+            lateFilter: components["schemas"]["HazardFilter"];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        ConfirmHazardChangeRequest: {
+            /** Format: uuid */
+            id: string;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "confirm_hazard";
+            /** Format: uuid */
+            hazardId: string;
+            /** @description The hazard version that the change was based on. */
+            version?: number | null;
+            /** Format: date-time */
+            occurredAt: string;
+            payload?: {
+                [key: string]: unknown;
+            };
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        ControlTypeBar: {
+            count: number;
+            filter: components["schemas"]["HazardFilter"];
+            /** @enum {string} */
+            controlType: "elimination" | "substitution" | "engineering" | "administrative" | "ppe";
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        CreateHazardChangeRequest: {
+            /** Format: uuid */
+            id: string;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "create_hazard";
+            /** Format: uuid */
+            hazardId: string;
+            /** @description The hazard version that the change was based on. */
+            version?: number | null;
+            /** Format: date-time */
+            occurredAt: string;
+            payload: components["schemas"]["CreateHazardPayloadRequest"];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        CreateHazardPayloadRequest: {
+            /** Format: uuid */
+            zoneId: string;
+            /** @enum {string} */
+            category: "Safety" | "Health" | "Environment" | "NearMiss";
+            /** @enum {string} */
+            risk: "High" | "Medium" | "Low";
+            description: string;
+            photoIds: string[];
+            confidential?: boolean;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        CurrentUser: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            email: string;
+            phone: string;
+            roles: ("reporter" | "assignee" | "ehs" | "hod" | "management" | "admin")[];
+            readonly plantIds: string[];
+            readonly zoneIds: string[];
+            /** Format: uuid */
+            hodUserId: string | null;
+            active: boolean;
+            pushEnabled: boolean;
+            /** @enum {string} */
+            language: "en" | "es" | "hi";
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        Dashboard: {
+            /** Format: date */
+            from: string;
+            /** Format: date */
+            to: string;
+            identifiedCount: number;
+            identifiedFilter: components["schemas"]["HazardFilter"];
+            openCount: number;
+            openFilter: components["schemas"]["HazardFilter"];
+            /** @description Reported in the range and closed now. */
+            closedCount: number;
+            closedFilter: components["schemas"]["HazardFilter"];
+            olderOpenCount: number;
+            olderOpenFilter: components["schemas"]["HazardFilter"];
+            overdueCount: number;
+            overdueFilter: components["schemas"]["HazardFilter"];
+            /** @description Closed in the range, whenever reported. */
+            closureCount: number;
+            closureFilter: components["schemas"]["HazardFilter"];
+            medianCloseMinutes: number | null;
+            slaCompliance: components["schemas"]["Compliance"];
+            ackCompliance: components["schemas"]["Compliance"];
+            previous: components["schemas"]["PreviousPeriod"];
+            weeks: components["schemas"]["DashboardWeek"][];
+            openByRisk: components["schemas"]["RiskBar"][];
+            byPlant: components["schemas"]["PlantBar"][];
+            byZone: components["schemas"]["ZoneBar"][];
+            byCategory: components["schemas"]["CategoryBar"][];
+            byControlType: components["schemas"]["ControlTypeBar"][];
+            recurringZones: components["schemas"]["RecurringZoneBar"][];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        DashboardWeek: {
+            /** Format: date */
+            from: string;
+            /** Format: date */
+            to: string;
+            identifiedCount: number;
+            identifiedFilter: components["schemas"]["HazardFilter"];
+            highRiskCount: number;
+            highRiskFilter: components["schemas"]["HazardFilter"];
+            closedCount: number;
+            closedFilter: components["schemas"]["HazardFilter"];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        DeviceRequest: {
+            token: string;
+            /** @enum {string} */
+            platform: "ios" | "android";
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        DeviceTokenRequest: {
+            token: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        EarlierFix: {
+            refNo: string;
+            /** Format: date-time */
+            closedAt: string;
+            description: string;
+            /** @enum {string|null} */
+            controlType: "elimination" | "substitution" | "engineering" | "administrative" | "ppe" | null;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        EmailAddressRequest: {
+            /** Format: email */
+            email: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        Error: {
+            code: string;
+            message: string;
+            fields?: {
+                [key: string]: string[];
+            };
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        ErrorResponse: {
+            error: components["schemas"]["Error"];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        FieldChange: {
+            field: string;
+            oldValue: string | null;
+            newValue: string | null;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        Hazard: {
+            /** Format: uuid */
+            id: string;
+            refNo: string;
+            version: number;
+            /** @description Rises with every change, versioned or not. */
+            revision: number;
+            /** @enum {string} */
+            status: "Reported" | "Assigned" | "Acknowledged" | "PendingValidation" | "Returned" | "Closed" | "Invalid";
+            /** @enum {string} */
+            category: "Safety" | "Health" | "Environment" | "NearMiss";
+            /** @enum {string} */
+            risk: "High" | "Medium" | "Low";
+            /** @enum {string} */
+            reportedRisk: "High" | "Medium" | "Low";
+            description: string;
+            photoIds: string[];
+            /** Format: uuid */
+            plantId: string;
+            /** Format: uuid */
+            areaId: string;
+            /** Format: uuid */
+            zoneId: string;
+            plantName: string;
+            areaName: string;
+            zoneName: string;
+            /** Format: uuid */
+            reporterId: string | null;
+            reporterName: string | null;
+            confidential: boolean;
+            /** Format: uuid */
+            assigneeId: string | null;
+            assigneeName: string | null;
+            recurring: boolean;
+            riskNote: string | null;
+            likelihood: number | null;
+            severity: number | null;
+            /** Format: date-time */
+            reportedAt: string;
+            /** Format: date-time */
+            receivedAt: string;
+            /** Format: date-time */
+            acknowledgedAt: string | null;
+            /** Format: date-time */
+            ackDueAt: string;
+            /** Format: date-time */
+            closeDueAt: string;
+            warnPercent: number;
+            /** Format: date-time */
+            closedAt: string | null;
+            escalationLevel: number;
+            returnCount: number;
+            confirmationCount: number;
+            duplicateOfRefNo: string | null;
+            adminMayValidate: boolean;
+            actions: components["schemas"]["HazardAction"][];
+            events: components["schemas"]["HazardEvent"][];
+            comments: components["schemas"]["HazardComment"][];
+            photos: components["schemas"]["HazardPhoto"][];
+            earlierFixes: components["schemas"]["EarlierFix"][];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        HazardAction: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            byUserId: string;
+            byUserName: string;
+            description: string;
+            beforePhotoIds: string[];
+            afterPhotoIds: string[];
+            /** Format: date */
+            completedOn: string;
+            /** Format: date-time */
+            createdAt: string;
+            /** @description The hazard's when the action was added. */
+            returnCount: number;
+            /** @enum {string|null} */
+            controlType: "elimination" | "substitution" | "engineering" | "administrative" | "ppe" | null;
+            rootCause: string | null;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        HazardComment: {
+            /**
+             * Format: uuid
+             * @description The id of the add_comment change.
+             */
+            id: string;
+            /** Format: uuid */
+            authorId: string | null;
+            authorName: string | null;
+            text: string;
+            /** Format: date-time */
+            at: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        HazardEvent: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            type: "reported" | "reviewed" | "rejected" | "assigned" | "acknowledged" | "first_response" | "action" | "submitted" | "returned" | "closed" | "sla_warning" | "escalated";
+            /** Format: uuid */
+            actorId: string | null;
+            actorName: string | null;
+            note: string | null;
+            /** Format: date-time */
+            at: string;
+            /** Format: date-time */
+            receivedAt: string;
+            changes: components["schemas"]["FieldChange"][];
+        };
+        /** @description Dates are inclusive, in the time zone of each hazard's plant. */
+        HazardFilter: {
+            search?: string;
+            /** @enum {string} */
+            list?: "mine" | "tasks" | "review" | "escalations";
+            /** Format: uuid */
+            plant?: string;
+            ownPlants?: boolean;
+            /** Format: uuid */
+            zone?: string;
+            /** @enum {string} */
+            category?: "Safety" | "Health" | "Environment" | "NearMiss";
+            /** @enum {string} */
+            risk?: "High" | "Medium" | "Low";
+            status?: ("Reported" | "Assigned" | "Acknowledged" | "PendingValidation" | "Returned" | "Closed" | "Invalid")[];
+            /** @enum {string} */
+            state?: "open" | "closed" | "valid";
+            /** @enum {string} */
+            controlType?: "elimination" | "substitution" | "engineering" | "administrative" | "ppe";
+            /** Format: date */
+            from?: string;
+            /** Format: date */
+            to?: string;
+            /** Format: date */
+            reportedBefore?: string;
+            /** Format: date */
+            closedFrom?: string;
+            /** Format: date */
+            closedTo?: string;
+            /** Format: date */
+            closeDueFrom?: string;
+            /** Format: date */
+            closeDueTo?: string;
+            /** Format: date */
+            ackDueFrom?: string;
+            /** Format: date */
+            ackDueTo?: string;
+            onTime?: boolean;
+            ackOnTime?: boolean;
+            overdue?: boolean;
+            recurring?: boolean;
+            escalated?: boolean;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        HazardPage: {
+            hazards: components["schemas"]["Hazard"][];
+            nextCursor: string | null;
+            totalCount: number;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        HazardPhoto: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            kind: "hazard" | "before" | "after";
+            uploaded: boolean;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        Health: {
+            /** @enum {string} */
+            status: "ok";
+            /** Format: date-time */
+            lastSlaRunAt: string | null;
+            slaJobStalled: boolean;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        MarkReadRequest: {
+            ids?: string[];
+            /** @description Also marks this notification and every older one. */
+            upToId?: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        Notification: {
+            id: string;
+            /** Format: uuid */
+            userId: string;
+            /** Format: uuid */
+            hazardId: string;
+            canOpenHazard: boolean;
+            /** @enum {string} */
+            type: "reported" | "high_risk" | "assigned" | "reviewed" | "acknowledged" | "action_added" | "submitted" | "returned" | "closed" | "rejected" | "duplicate" | "comment" | "first_response" | "confirmed_closed" | "validation_needed" | "sla_warning" | "escalated_level_1" | "escalated_level_2";
+            title: string;
+            text: string;
+            /** @enum {string} */
+            risk: "High" | "Medium" | "Low";
+            read: boolean;
+            /** Format: date-time */
+            at: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        NotificationPage: {
+            notifications: components["schemas"]["Notification"][];
+            nextCursor: string | null;
+            unreadCount: number;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        OpenSummary: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            zoneId: string;
+            /** @enum {string} */
+            category: "Safety" | "Health" | "Environment" | "NearMiss";
+            /** @enum {string} */
+            risk: "High" | "Medium" | "Low";
+            /** @enum {string} */
+            status: "Reported" | "Assigned" | "Acknowledged" | "PendingValidation" | "Returned" | "Closed" | "Invalid";
+            excerpt: string;
+            confirmedByMe: boolean;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        OpenSummaryList: {
+            summaries: components["schemas"]["OpenSummary"][];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        Passkey: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            lastUsedAt: string | null;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        PasskeyAssertionRequest: {
+            /** Format: uuid */
+            challengeId: string;
+            credential: {
+                [key: string]: unknown;
+            };
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        PasskeyCeremony: {
+            /** Format: uuid */
+            challengeId: string;
+            options: {
+                [key: string]: unknown;
+            };
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        PasskeyRegistrationRequest: {
+            /** Format: uuid */
+            challengeId: string;
+            credential: {
+                [key: string]: unknown;
+            };
+            name: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        PatchedPreferencesRequest: {
+            pushEnabled?: boolean;
+            /** @enum {string} */
+            language?: "en" | "es" | "hi";
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        PhotoUploadRequest: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            hazardId: string;
+            /** @enum {string} */
+            kind: "hazard" | "before" | "after";
+            /** Format: binary */
+            file: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        PlantBar: {
+            count: number;
+            filter: components["schemas"]["HazardFilter"];
+            /** Format: uuid */
+            plantId: string;
+            name: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        PreviousPeriod: {
+            /** Format: date */
+            from: string;
+            /** Format: date */
+            to: string;
+            identifiedCount: number;
+            closureCount: number;
+            medianCloseMinutes: number | null;
+            /** Format: double */
+            slaCompliancePercent: number | null;
+            /** Format: double */
+            ackCompliancePercent: number | null;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        PullResponse: {
+            hazards: components["schemas"]["Hazard"][];
+            removedHazardIds: string[];
+            cursor: string;
+            hasMore: boolean;
+            remainingCount: number;
+            /** @description The cursor is void, and this is the first page of a full pull. */
+            resetRequired: boolean;
+            /** Format: date-time */
+            serverTime: string;
+        };
+        PushFailure: components["schemas"]["PushResponse"] | components["schemas"]["ErrorResponse"];
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        PushRequest: {
+            changes: components["schemas"]["ChangeRequest"][];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        PushResponse: {
+            results: components["schemas"]["ChangeResult"][];
+            /** Format: date-time */
+            serverTime: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        RecordFirstResponseChangeRequest: {
+            /** Format: uuid */
+            id: string;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "record_first_response";
+            /** Format: uuid */
+            hazardId: string;
+            /** @description The hazard version that the change was based on. */
+            version?: number | null;
+            /** Format: date-time */
+            occurredAt: string;
+            payload: components["schemas"]["RecordFirstResponsePayloadRequest"];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        RecordFirstResponsePayloadRequest: {
+            note: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        RecurringZoneBar: {
+            count: number;
+            filter: components["schemas"]["HazardFilter"];
+            /** Format: uuid */
+            zoneId: string;
+            name: string;
+            areaName: string;
+            plantName: string;
+            /** @enum {string} */
+            category: "Safety" | "Health" | "Environment" | "NearMiss";
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        Reference: {
+            plants: components["schemas"]["ReferencePlant"][];
+            areas: components["schemas"]["ReferenceArea"][];
+            zones: components["schemas"]["ReferenceZone"][];
+            users: components["schemas"]["ReferenceUser"][];
+            slaSettings: components["schemas"]["ReferenceSlaSetting"][];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        ReferenceArea: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            plantId: string;
+            name: string;
+            active: boolean;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        ReferencePlant: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            /** @enum {string} */
+            type: "plant" | "farm" | "processing" | "office";
+            timeZone: string;
+            emergencyPhone: string;
+            active: boolean;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        ReferenceSlaSetting: {
+            /** @enum {string} */
+            risk: "High" | "Medium" | "Low";
+            ackHours: number;
+            closeHours: number;
+            warnPercent: number;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        ReferenceUser: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            roles: ("reporter" | "assignee" | "ehs" | "hod" | "management" | "admin")[];
+            plantIds: string[];
+            active: boolean;
+            phone: string | null;
+            email: string | null;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        ReferenceZone: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            areaId: string;
+            /** Format: uuid */
+            plantId: string;
+            name: string;
+            qrToken: string;
+            inChargeUserIds: string[];
+            active: boolean;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        RefreshTokenRequest: {
+            refreshToken: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        RejectHazardChangeRequest: {
+            /** Format: uuid */
+            id: string;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "reject_hazard";
+            /** Format: uuid */
+            hazardId: string;
+            /** @description The hazard version that the change was based on. */
+            version?: number | null;
+            /** Format: date-time */
+            occurredAt: string;
+            payload: components["schemas"]["RejectHazardPayloadRequest"];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        RejectHazardPayloadRequest: {
+            note?: string | null;
+            /** Format: uuid */
+            duplicateOfId?: string | null;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        ReturnHazardChangeRequest: {
+            /** Format: uuid */
+            id: string;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "return_hazard";
+            /** Format: uuid */
+            hazardId: string;
+            /** @description The hazard version that the change was based on. */
+            version?: number | null;
+            /** Format: date-time */
+            occurredAt: string;
+            payload: components["schemas"]["ReturnHazardPayloadRequest"];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        ReturnHazardPayloadRequest: {
+            note: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        ReviewHazardChangeRequest: {
+            /** Format: uuid */
+            id: string;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "review_hazard";
+            /** Format: uuid */
+            hazardId: string;
+            /** @description The hazard version that the change was based on. */
+            version?: number | null;
+            /** Format: date-time */
+            occurredAt: string;
+            payload: components["schemas"]["ReviewHazardPayloadRequest"];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        ReviewHazardPayloadRequest: {
+            /** @enum {string} */
+            category: "Safety" | "Health" | "Environment" | "NearMiss";
+            /** @enum {string} */
+            risk: "High" | "Medium" | "Low";
+            riskNote?: string | null;
+            /** Format: uuid */
+            assigneeId: string;
+            /** @description Only when changed by hand. */
+            recurring?: boolean;
+            /** Format: uuid */
+            zoneId?: string;
+            likelihood?: number | null;
+            severity?: number | null;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        RiskBar: {
+            count: number;
+            filter: components["schemas"]["HazardFilter"];
+            /** @enum {string} */
+            risk: "High" | "Medium" | "Low";
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        SignIn: {
+            accessToken: string;
+            refreshToken: string;
+            user: components["schemas"]["CurrentUser"];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        SignInCodeRequest: {
+            /** Format: email */
+            email: string;
+            code: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        SubmitForValidationChangeRequest: {
+            /** Format: uuid */
+            id: string;
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "submit_for_validation";
+            /** Format: uuid */
+            hazardId: string;
+            /** @description The hazard version that the change was based on. */
+            version?: number | null;
+            /** Format: date-time */
+            occurredAt: string;
+            payload?: {
+                [key: string]: unknown;
+            };
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        TokenPair: {
+            accessToken: string;
+            refreshToken: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        UploadedPhoto: {
+            /** Format: uuid */
+            remoteId: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        ZoneBar: {
+            count: number;
+            filter: components["schemas"]["HazardFilter"];
+            /** Format: uuid */
+            zoneId: string;
+            name: string;
+            areaName: string;
+            plantName: string;
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    getAppleAssociation: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": Record<string, never>;
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getAndroidAssociation: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": Record<string, never>[];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listPasskeys: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Passkey"][];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    deletePasskey: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    assertPasskey: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PasskeyAssertionRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SignIn"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    startPasskeyAssertion: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PasskeyCeremony"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    registerPasskey: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PasskeyRegistrationRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Passkey"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    startPasskeyRegistration: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PasskeyCeremony"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    refreshSession: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RefreshTokenRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TokenPair"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    requestCode: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EmailAddressRequest"];
+            };
+        };
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            503: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    signOut: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RefreshTokenRequest"];
+            };
+        };
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    verifyCode: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SignInCodeRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SignIn"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getDashboard: {
+        parameters: {
+            query?: {
+                category?: "Safety" | "Health" | "Environment" | "NearMiss";
+                /** @description The length of the range when `from` is absent. */
+                days?: number;
+                from?: string;
+                plant?: string;
+                /** @description Default: today in plant time. */
+                to?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Dashboard"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    registerDevice: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DeviceRequest"];
+            };
+        };
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    unregisterDevice: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DeviceTokenRequest"];
+            };
+        };
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    exportHazardsCsv: {
+        parameters: {
+            query?: {
+                ackDueFrom?: string;
+                ackDueTo?: string;
+                ackOnTime?: boolean;
+                category?: "Safety" | "Health" | "Environment" | "NearMiss";
+                closeDueFrom?: string;
+                closeDueTo?: string;
+                closedFrom?: string;
+                closedTo?: string;
+                controlType?: "elimination" | "substitution" | "engineering" | "administrative" | "ppe";
+                escalated?: boolean;
+                from?: string;
+                list?: "mine" | "tasks" | "review" | "escalations";
+                onTime?: boolean;
+                overdue?: boolean;
+                ownPlants?: boolean;
+                plant?: string;
+                recurring?: boolean;
+                reportedBefore?: string;
+                risk?: "High" | "Medium" | "Low";
+                search?: string;
+                state?: "open" | "closed" | "valid";
+                status?: ("Reported" | "Assigned" | "Acknowledged" | "PendingValidation" | "Returned" | "Closed" | "Invalid")[];
+                to?: string;
+                zone?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/csv": string;
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    exportHazardsXlsx: {
+        parameters: {
+            query?: {
+                ackDueFrom?: string;
+                ackDueTo?: string;
+                ackOnTime?: boolean;
+                category?: "Safety" | "Health" | "Environment" | "NearMiss";
+                closeDueFrom?: string;
+                closeDueTo?: string;
+                closedFrom?: string;
+                closedTo?: string;
+                controlType?: "elimination" | "substitution" | "engineering" | "administrative" | "ppe";
+                escalated?: boolean;
+                from?: string;
+                list?: "mine" | "tasks" | "review" | "escalations";
+                onTime?: boolean;
+                overdue?: boolean;
+                ownPlants?: boolean;
+                plant?: string;
+                recurring?: boolean;
+                reportedBefore?: string;
+                risk?: "High" | "Medium" | "Low";
+                search?: string;
+                state?: "open" | "closed" | "valid";
+                status?: ("Reported" | "Assigned" | "Acknowledged" | "PendingValidation" | "Returned" | "Closed" | "Invalid")[];
+                to?: string;
+                zone?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet": string;
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    exportHazardPdf: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                hazard_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/pdf": string;
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listHazards: {
+        parameters: {
+            query?: {
+                ackDueFrom?: string;
+                ackDueTo?: string;
+                ackOnTime?: boolean;
+                category?: "Safety" | "Health" | "Environment" | "NearMiss";
+                closeDueFrom?: string;
+                closeDueTo?: string;
+                closedFrom?: string;
+                closedTo?: string;
+                controlType?: "elimination" | "substitution" | "engineering" | "administrative" | "ppe";
+                /** @description nextCursor of the previous page. */
+                cursor?: string;
+                escalated?: boolean;
+                from?: string;
+                limit?: number;
+                list?: "mine" | "tasks" | "review" | "escalations";
+                onTime?: boolean;
+                overdue?: boolean;
+                ownPlants?: boolean;
+                plant?: string;
+                recurring?: boolean;
+                reportedBefore?: string;
+                risk?: "High" | "Medium" | "Low";
+                search?: string;
+                state?: "open" | "closed" | "valid";
+                status?: ("Reported" | "Assigned" | "Acknowledged" | "PendingValidation" | "Returned" | "Closed" | "Invalid")[];
+                to?: string;
+                zone?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["HazardPage"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getHazard: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Hazard"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getHealth: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Health"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getCurrentUser: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CurrentUser"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    updatePreferences: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["PatchedPreferencesRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CurrentUser"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listNotifications: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                /** @description Defaults to the user's language. */
+                language?: "en" | "es" | "hi";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["NotificationPage"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    markNotificationsRead: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["MarkReadRequest"];
+            };
+        };
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    uploadPhoto: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["PhotoUploadRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UploadedPhoto"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getPhoto: {
+        parameters: {
+            query?: {
+                size?: "full" | "thumbnail";
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "image/jpeg": string;
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getReference: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Reference"];
+                };
+            };
+            /** @description The ETag in If-None-Match is current. */
+            304: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listOpenSummaries: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OpenSummaryList"];
+                };
+            };
+            /** @description The ETag in If-None-Match is current. */
+            304: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    pullChanges: {
+        parameters: {
+            query?: {
+                since?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PullResponse"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    pushChanges: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PushRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PushResponse"];
+                };
+            };
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PushFailure"];
+                };
+            };
+        };
+    };
+}
