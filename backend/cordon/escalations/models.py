@@ -1,0 +1,11 @@
+from django.db import models
+
+
+class SlaJobStatus(models.Model):
+    """A single row, written each time the SLA job runs to its end."""
+
+    id = models.SmallIntegerField(primary_key=True)
+    finished_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return f"SLA job finished at {self.finished_at.isoformat()}"
