@@ -1,0 +1,58 @@
+"""A PostgreSQL database and a Redis key prefix that exist for one run."""
+
+import os
+from collections.abc import Iterator
+from contextlib import contextmanager
+from urllib.parse import urlsplit
+
+import psycopg
+from psycopg import sql
+from redis import Redis
+
+from cordon_dev.deployment.processes import LOOPBACK_HOST
+from cordon_dev.deployment.tcp_proxy import TcpProxy
+
+DEFAULT_REDIS_PORT = 6379
+
+
+def get_redis_url() -> str:
+    return os.environ.get("REDIS_URL", f"redis://{LOOPBACK_HOST}:{DEFAULT_REDIS_PORT}/0")
+
+
+def build_database_url(database_name: str) -> str:
+    """Return DATABASE_URL with another database name."""
+    parts = urlsplit(os.environ.get("DATABASE_URL", "postgres:///cordon"))
+    query = f"?{parts.query}" if parts.query else ""
+    return f"{parts.scheme}://{parts.netloc}/{database_name}{query}"
+
+
+def execute_on_database(statement: sql.SQL, database_name: str) -> None:
+    with psycopg.connect(build_database_url("postgres"), autocommit=True) as connection:
+        connection.execute(statement.format(sql.Identifier(database_name)))
+
+
+@contextmanager
+def create_temporary_database(database_name: str) -> Iterator[str]:
+    execute_on_database(sql.SQL("CREATE DATABASE {}"), database_name)
+    try:
+        yield build_database_url(database_name)
+    finally:
+        execute_on_database(sql.SQL("DROP DATABASE {} WITH (FORCE)"), database_name)
+
+
+def delete_redis_keys(key_prefix: str) -> None:
+    with Redis.from_url(get_redis_url()) as client:
+        for key in client.scan_iter(f"{key_prefix}:*"):
+            client.delete(key)
+
+
+def create_redis_proxy() -> TcpProxy:
+    parts = urlsplit(get_redis_url())
+    return TcpProxy((parts.hostname or LOOPBACK_HOST, parts.port or DEFAULT_REDIS_PORT))
+
+
+def build_proxied_redis_url(proxy: TcpProxy) -> str:
+    parts = urlsplit(get_redis_url())
+    credentials, separator, _ = parts.netloc.rpartition("@")
+    netloc = f"{credentials}{separator}{LOOPBACK_HOST}:{proxy.server_address[1]}"
+    return parts._replace(netloc=netloc).geturl()
