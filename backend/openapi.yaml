@@ -45,6 +45,894 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /admin/areas:
+    post:
+      operationId: createArea
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AdminNewAreaRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminLocation'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /admin/areas/{id}:
+    patch:
+      operationId: updateArea
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAdminLocationRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminLocation'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteArea
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /admin/audit-log:
+    get:
+      operationId: listAuditEntries
+      parameters:
+      - in: query
+        name: importId
+        schema:
+          type: integer
+          minimum: 1
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+          default: 0
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 120
+      tags:
+      - admin
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuditPage'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /admin/imports/{kind}:
+    post:
+      operationId: applyImport
+      parameters:
+      - in: path
+        name: kind
+        schema:
+          type: string
+          enum:
+          - locations
+          - users
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUploadRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportResult'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /admin/imports/{kind}/preview:
+    post:
+      operationId: previewImport
+      parameters:
+      - in: path
+        name: kind
+        schema:
+          type: string
+          enum:
+          - locations
+          - users
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUploadRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportResult'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /admin/imports/{kind}/template.{extension}:
+    get:
+      operationId: getImportTemplate
+      parameters:
+      - in: path
+        name: extension
+        schema:
+          type: string
+          enum:
+          - csv
+          - xlsx
+        required: true
+      - in: path
+        name: kind
+        schema:
+          type: string
+          enum:
+          - locations
+          - users
+        required: true
+      tags:
+      - admin
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /admin/plants:
+    get:
+      operationId: listPlants
+      tags:
+      - admin
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/AdminPlant'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createPlant
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AdminPlantRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminPlantDetail'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /admin/plants/{id}:
+    get:
+      operationId: getPlant
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminPlantDetail'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updatePlant
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAdminPlantRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminPlantDetail'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deletePlant
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /admin/plants/{id}/labels.pdf:
+    get:
+      operationId: getPlantLabels
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: paper
+        schema:
+          enum:
+          - a4
+          - letter
+          type: string
+          x-spec-enum-id: 3694708757bfeb18
+          default: a4
+          minLength: 1
+      tags:
+      - admin
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /admin/setup-check:
+    get:
+      operationId: getSetupCheck
+      tags:
+      - admin
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SetupCheck'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /admin/sla-settings:
+    get:
+      operationId: listSlaSettings
+      tags:
+      - admin
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/AdminSlaSetting'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /admin/sla-settings/{risk}:
+    put:
+      operationId: updateSlaSetting
+      parameters:
+      - in: path
+        name: risk
+        schema:
+          type: string
+          enum:
+          - High
+          - Low
+          - Medium
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AdminSlaSettingRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminSlaSetting'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /admin/time-zones:
+    get:
+      operationId: listTimeZones
+      tags:
+      - admin
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/TimeZone'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /admin/users:
+    get:
+      operationId: listUsers
+      parameters:
+      - in: query
+        name: active
+        schema:
+          type: boolean
+      - in: query
+        name: offset
+        schema:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+          default: 0
+      - in: query
+        name: plantId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: role
+        schema:
+          enum:
+          - reporter
+          - assignee
+          - ehs
+          - hod
+          - management
+          - admin
+          type: string
+          x-spec-enum-id: e6f8ad37302a15b2
+          minLength: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 120
+      tags:
+      - admin
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminUserPage'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createUser
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AdminUserInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminUser'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /admin/users/{id}:
+    get:
+      operationId: getUser
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminUser'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateUser
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAdminUserInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminUser'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteUser
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /admin/users/{id}/open-hazards:
+    get:
+      operationId: listUserOpenHazards
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/AssignedHazard'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /admin/users/{id}/reassign:
+    post:
+      operationId: reassignUserHazards
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReassignmentRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminUser'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /admin/zones:
+    post:
+      operationId: createZone
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AdminNewZoneRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminZone'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /admin/zones/{id}:
+    get:
+      operationId: getZone
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminZone'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateZone
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAdminZoneInputRequest'
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminZone'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteZone
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /admin/zones/{id}/label.pdf:
+    get:
+      operationId: getZoneLabel
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: paper
+        schema:
+          enum:
+          - a4
+          - letter
+          type: string
+          x-spec-enum-id: 3694708757bfeb18
+          default: a4
+          minLength: 1
+      tags:
+      - admin
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /admin/zones/{id}/qr-token:
+    post:
+      operationId: replaceZoneQrToken
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - admin
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminZone'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /auth/passkeys:
     get:
       operationId: listPasskeys
@@ -1430,6 +2318,512 @@ components:
           maxLength: 2000
       required:
       - text
+    AdminArea:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+        active:
+          type: boolean
+        zones:
+          type: array
+          items:
+            $ref: '#/components/schemas/AdminZone'
+          readOnly: true
+      required:
+      - active
+      - id
+      - name
+      - zones
+    AdminFieldChange:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        field:
+          enum:
+          - name
+          - email
+          - phone
+          - roles
+          - plants
+          - zones
+          - hod
+          - active
+          - type
+          - timeZone
+          - emergencyPhone
+          - inCharges
+          - ackHours
+          - closeHours
+          - warnPercent
+          - assignee
+          - hazards
+          - createdCount
+          - updatedCount
+          type: string
+          x-spec-enum-id: 75560720ccfc2dbd
+        oldValue:
+          type: string
+        newValue:
+          type: string
+      required:
+      - field
+      - newValue
+      - oldValue
+    AdminInCharge:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        active:
+          type: boolean
+      required:
+      - active
+      - id
+      - name
+    AdminLocation:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+        active:
+          type: boolean
+      required:
+      - active
+      - id
+      - name
+    AdminNewAreaRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        name:
+          type: string
+          minLength: 1
+        active:
+          type: boolean
+        plantId:
+          type: string
+          format: uuid
+      required:
+      - active
+      - name
+      - plantId
+    AdminNewZoneRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        name:
+          type: string
+          minLength: 1
+        active:
+          type: boolean
+        inChargeUserIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        areaId:
+          type: string
+          format: uuid
+      required:
+      - active
+      - areaId
+      - name
+    AdminPlant:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+        active:
+          type: boolean
+        type:
+          enum:
+          - plant
+          - farm
+          - processing
+          - office
+          type: string
+          x-spec-enum-id: 4c37ac5506d899e4
+        timeZone:
+          type: string
+        emergencyPhone:
+          type: string
+        zoneCount:
+          type: integer
+          readOnly: true
+          description: Active zones.
+      required:
+      - active
+      - emergencyPhone
+      - id
+      - name
+      - timeZone
+      - type
+      - zoneCount
+    AdminPlantDetail:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+        active:
+          type: boolean
+        type:
+          enum:
+          - plant
+          - farm
+          - processing
+          - office
+          type: string
+          x-spec-enum-id: 4c37ac5506d899e4
+        timeZone:
+          type: string
+        emergencyPhone:
+          type: string
+        zoneCount:
+          type: integer
+          readOnly: true
+          description: Active zones.
+        areas:
+          type: array
+          items:
+            $ref: '#/components/schemas/AdminArea'
+          readOnly: true
+      required:
+      - active
+      - areas
+      - emergencyPhone
+      - id
+      - name
+      - timeZone
+      - type
+      - zoneCount
+    AdminPlantRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        name:
+          type: string
+          minLength: 1
+        active:
+          type: boolean
+        type:
+          enum:
+          - plant
+          - farm
+          - processing
+          - office
+          type: string
+          x-spec-enum-id: 4c37ac5506d899e4
+        timeZone:
+          type: string
+          minLength: 1
+        emergencyPhone:
+          type: string
+      required:
+      - active
+      - emergencyPhone
+      - name
+      - timeZone
+      - type
+    AdminSlaSetting:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        risk:
+          enum:
+          - High
+          - Medium
+          - Low
+          type: string
+          x-spec-enum-id: 7585ef28afdca323
+          readOnly: true
+        ackHours:
+          type: integer
+          maximum: 8760
+          minimum: 1
+        closeHours:
+          type: integer
+          maximum: 8760
+          minimum: 1
+        warnPercent:
+          type: integer
+          maximum: 99
+          minimum: 1
+      required:
+      - ackHours
+      - closeHours
+      - risk
+      - warnPercent
+    AdminSlaSettingRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        ackHours:
+          type: integer
+          maximum: 8760
+          minimum: 1
+        closeHours:
+          type: integer
+          maximum: 8760
+          minimum: 1
+        warnPercent:
+          type: integer
+          maximum: 99
+          minimum: 1
+      required:
+      - ackHours
+      - closeHours
+      - warnPercent
+    AdminUser:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        email:
+          type: string
+        roles:
+          type: array
+          items:
+            enum:
+            - reporter
+            - assignee
+            - ehs
+            - hod
+            - management
+            - admin
+            type: string
+            x-spec-enum-id: e6f8ad37302a15b2
+        active:
+          type: boolean
+        phone:
+          type: string
+        plantIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        zones:
+          type: array
+          items:
+            $ref: '#/components/schemas/AdminUserZone'
+        hod:
+          oneOf:
+          - $ref: '#/components/schemas/AdminUserSummary'
+          - type: 'null'
+        openHazardCount:
+          type: integer
+          readOnly: true
+      required:
+      - active
+      - email
+      - hod
+      - id
+      - name
+      - openHazardCount
+      - phone
+      - plantIds
+      - roles
+      - zones
+    AdminUserInputRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        name:
+          type: string
+          minLength: 1
+        email:
+          type: string
+          minLength: 1
+        phone:
+          type: string
+        roles:
+          type: array
+          items:
+            enum:
+            - reporter
+            - assignee
+            - ehs
+            - hod
+            - management
+            - admin
+            type: string
+            x-spec-enum-id: e6f8ad37302a15b2
+          maxItems: 6
+          minItems: 1
+        plantIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+        zoneIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10000
+        hodUserId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        active:
+          type: boolean
+      required:
+      - email
+      - name
+      - roles
+    AdminUserPage:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        totalCount:
+          type: integer
+        nextOffset:
+          type:
+          - integer
+          - 'null'
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/AdminUserSummary'
+      required:
+      - items
+      - nextOffset
+      - totalCount
+    AdminUserSummary:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        email:
+          type: string
+        roles:
+          type: array
+          items:
+            enum:
+            - reporter
+            - assignee
+            - ehs
+            - hod
+            - management
+            - admin
+            type: string
+            x-spec-enum-id: e6f8ad37302a15b2
+        active:
+          type: boolean
+      required:
+      - active
+      - email
+      - id
+      - name
+      - roles
+    AdminUserZone:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        plantId:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
+      - plantId
+    AdminZone:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+        active:
+          type: boolean
+        plantId:
+          type: string
+          format: uuid
+        plantName:
+          type: string
+        areaId:
+          type: string
+          format: uuid
+        areaName:
+          type: string
+        qrUrl:
+          type: string
+          readOnly: true
+        inCharges:
+          type: array
+          items:
+            $ref: '#/components/schemas/AdminInCharge'
+      required:
+      - active
+      - areaId
+      - areaName
+      - id
+      - inCharges
+      - name
+      - plantId
+      - plantName
+      - qrUrl
     AssignHazardChangeRequest:
       type: object
       description: Fields are declared, read and validated in snake_case, and named
@@ -1478,6 +2872,116 @@ components:
           maxLength: 2000
       required:
       - assigneeId
+    AssignedHazard:
+      type: object
+      description: It has no report text, because the hazard's plant may be outside
+        the admin's scope.
+      properties:
+        id:
+          type: string
+          format: uuid
+        refNo:
+          type: string
+        status:
+          enum:
+          - Reported
+          - Assigned
+          - Acknowledged
+          - PendingValidation
+          - Returned
+          - Closed
+          - Invalid
+          type: string
+          x-spec-enum-id: b3a859d1060545f1
+        risk:
+          enum:
+          - High
+          - Medium
+          - Low
+          type: string
+          x-spec-enum-id: 7585ef28afdca323
+        plantId:
+          type: string
+          format: uuid
+        plantName:
+          type: string
+        zoneName:
+          type: string
+      required:
+      - id
+      - plantId
+      - plantName
+      - refNo
+      - risk
+      - status
+      - zoneName
+    AuditEntry:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        action:
+          enum:
+          - created
+          - updated
+          - deleted
+          - qr_replaced
+          - reassigned
+          - imported
+          type: string
+          x-spec-enum-id: c6203fb40f35c771
+        targetType:
+          enum:
+          - plant
+          - area
+          - zone
+          - user
+          - sla_setting
+          - file
+          type: string
+          x-spec-enum-id: aa3659abffafa6cc
+        targetName:
+          type: string
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/AdminFieldChange'
+        id:
+          type: integer
+        at:
+          type: string
+          format: date-time
+        actorName:
+          type:
+          - string
+          - 'null'
+      required:
+      - action
+      - actorName
+      - at
+      - changes
+      - id
+      - targetName
+      - targetType
+    AuditPage:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        totalCount:
+          type: integer
+        nextOffset:
+          type:
+          - integer
+          - 'null'
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuditEntry'
+      required:
+      - items
+      - nextOffset
+      - totalCount
     CategoryBar:
       type: object
       description: Fields are declared, read and validated in snake_case, and named
@@ -2582,6 +4086,126 @@ components:
       - lastSlaRunAt
       - slaJobStalled
       - status
+    ImportIssue:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        code:
+          enum:
+          - file_too_large
+          - too_many_rows
+          - not_utf8
+          - unreadable_workbook
+          - unbalanced_quotes
+          - missing_header
+          - duplicate_column
+          - ambiguous_sheet
+          - no_rows
+          - extra_cells
+          - cell_error
+          - required
+          - too_long
+          - invalid_email
+          - invalid_phone
+          - rounded_phone
+          - invalid_boolean
+          - unknown_role
+          - unknown_plant_type
+          - unknown_time_zone
+          - unknown_plant
+          - unknown_zone
+          - ambiguous_zone
+          - unknown_hod
+          - conflicting_row
+          - admin_requires_ehs
+          - last_admin
+          - hod_is_self
+          - hod_not_eligible
+          - zones_require_assignee
+          - zone_outside_plants
+          - in_charge_not_eligible
+          - assignee_not_eligible
+          - unknown_id
+          - name_taken
+          - email_taken
+          - in_use
+          - no_active_zones
+          - ack_after_close
+          - import_has_errors
+          type: string
+          x-spec-enum-id: 6c24f7586254b2f5
+        message:
+          type: string
+        value:
+          type: string
+        row:
+          type:
+          - integer
+          - 'null'
+        column:
+          type:
+          - string
+          - 'null'
+      required:
+      - code
+      - column
+      - message
+      - row
+      - value
+    ImportResult:
+      type: object
+      description: '`issues` and `changes` hold the first 200 of each.'
+      properties:
+        rowCount:
+          type: integer
+        createdCount:
+          type: integer
+        updatedCount:
+          type: integer
+        unchangedCount:
+          type: integer
+        issueCount:
+          type: integer
+          readOnly: true
+        issues:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportIssue'
+          readOnly: true
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecordChange'
+          readOnly: true
+        ignoredColumns:
+          type: array
+          items:
+            type: string
+      required:
+      - changes
+      - createdCount
+      - ignoredColumns
+      - issueCount
+      - issues
+      - rowCount
+      - unchangedCount
+      - updatedCount
+    ImportUploadRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        file:
+          type: string
+          format: binary
+        fileName:
+          type: string
+          minLength: 1
+          description: 'For the log. Default: the upload''s name.'
+          maxLength: 255
+      required:
+      - file
     MarkReadRequest:
       type: object
       description: Fields are declared, read and validated in snake_case, and named
@@ -2808,6 +4432,101 @@ components:
       - challengeId
       - credential
       - name
+    PatchedAdminLocationRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        name:
+          type: string
+          minLength: 1
+        active:
+          type: boolean
+    PatchedAdminPlantRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        name:
+          type: string
+          minLength: 1
+        active:
+          type: boolean
+        type:
+          enum:
+          - plant
+          - farm
+          - processing
+          - office
+          type: string
+          x-spec-enum-id: 4c37ac5506d899e4
+        timeZone:
+          type: string
+          minLength: 1
+        emergencyPhone:
+          type: string
+    PatchedAdminUserInputRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        name:
+          type: string
+          minLength: 1
+        email:
+          type: string
+          minLength: 1
+        phone:
+          type: string
+        roles:
+          type: array
+          items:
+            enum:
+            - reporter
+            - assignee
+            - ehs
+            - hod
+            - management
+            - admin
+            type: string
+            x-spec-enum-id: e6f8ad37302a15b2
+          maxItems: 6
+          minItems: 1
+        plantIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+        zoneIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10000
+        hodUserId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        active:
+          type: boolean
+    PatchedAdminZoneInputRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        name:
+          type: string
+          minLength: 1
+        active:
+          type: boolean
+        inChargeUserIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
     PatchedPreferencesRequest:
       type: object
       description: Fields are declared, read and validated in snake_case, and named
@@ -2848,6 +4567,20 @@ components:
       - hazardId
       - id
       - kind
+    PlantAssignmentRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        plantId:
+          type: string
+          format: uuid
+        assigneeId:
+          type: string
+          format: uuid
+      required:
+      - assigneeId
+      - plantId
     PlantBar:
       type: object
       description: Fields are declared, read and validated in snake_case, and named
@@ -2968,6 +4701,59 @@ components:
       required:
       - results
       - serverTime
+    ReassignmentRequest:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        assignments:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlantAssignmentRequest'
+          maxItems: 1000
+          minItems: 1
+        deactivate:
+          type: boolean
+          description: Also deactivate the user, atomically.
+      required:
+      - assignments
+      - deactivate
+    RecordChange:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        action:
+          enum:
+          - created
+          - updated
+          - deleted
+          - qr_replaced
+          - reassigned
+          - imported
+          type: string
+          x-spec-enum-id: c6203fb40f35c771
+        targetType:
+          enum:
+          - plant
+          - area
+          - zone
+          - user
+          - sla_setting
+          - file
+          type: string
+          x-spec-enum-id: aa3659abffafa6cc
+        targetName:
+          type: string
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/AdminFieldChange'
+      required:
+      - action
+      - changes
+      - targetName
+      - targetType
     RecordFirstResponseChangeRequest:
       type: object
       description: Fields are declared, read and validated in snake_case, and named
@@ -3435,6 +5221,68 @@ components:
       - count
       - filter
       - risk
+    SetupCheck:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        findings:
+          type: array
+          items:
+            $ref: '#/components/schemas/SetupFinding'
+        lastSlaRunAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - findings
+      - lastSlaRunAt
+    SetupFinding:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        type:
+          enum:
+          - sla_job_stopped
+          - no_plants
+          - plant_without_zones
+          - inactive_user_with_hazards
+          - plant_with_too_few_ehs
+          - plant_without_management
+          - zone_without_in_charge
+          - assignee_without_hod
+          - user_without_plant
+          type: string
+          x-spec-enum-id: 41d0285a78ee319c
+        count:
+          type: integer
+        targets:
+          type: array
+          items:
+            $ref: '#/components/schemas/SetupTarget'
+          description: The first 100.
+      required:
+      - count
+      - targets
+      - type
+    SetupTarget:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        detail:
+          type: string
+      required:
+      - detail
+      - id
+      - name
     SignIn:
       type: object
       description: Fields are declared, read and validated in snake_case, and named
@@ -3500,6 +5348,18 @@ components:
       - id
       - occurredAt
       - type
+    TimeZone:
+      type: object
+      description: Fields are declared, read and validated in snake_case, and named
+        in camelCase in JSON.
+      properties:
+        name:
+          type: string
+        utcOffsetMinutes:
+          type: integer
+      required:
+      - name
+      - utcOffsetMinutes
     TokenPair:
       type: object
       description: Fields are declared, read and validated in snake_case, and named

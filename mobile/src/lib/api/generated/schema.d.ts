@@ -33,6 +33,342 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/admin/areas": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["createArea"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/admin/areas/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete: operations["deleteArea"];
+        options?: never;
+        head?: never;
+        patch: operations["updateArea"];
+        trace?: never;
+    };
+    "/admin/audit-log": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listAuditEntries"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/admin/imports/{kind}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["applyImport"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/admin/imports/{kind}/preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["previewImport"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/admin/imports/{kind}/template.{extension}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getImportTemplate"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/admin/plants": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listPlants"];
+        put?: never;
+        post: operations["createPlant"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/admin/plants/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getPlant"];
+        put?: never;
+        post?: never;
+        delete: operations["deletePlant"];
+        options?: never;
+        head?: never;
+        patch: operations["updatePlant"];
+        trace?: never;
+    };
+    "/admin/plants/{id}/labels.pdf": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getPlantLabels"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/admin/setup-check": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getSetupCheck"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/admin/sla-settings": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listSlaSettings"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/admin/sla-settings/{risk}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: operations["updateSlaSetting"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/admin/time-zones": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listTimeZones"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/admin/users": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listUsers"];
+        put?: never;
+        post: operations["createUser"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/admin/users/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getUser"];
+        put?: never;
+        post?: never;
+        delete: operations["deleteUser"];
+        options?: never;
+        head?: never;
+        patch: operations["updateUser"];
+        trace?: never;
+    };
+    "/admin/users/{id}/open-hazards": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listUserOpenHazards"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/admin/users/{id}/reassign": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["reassignUserHazards"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/admin/zones": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["createZone"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/admin/zones/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getZone"];
+        put?: never;
+        post?: never;
+        delete: operations["deleteZone"];
+        options?: never;
+        head?: never;
+        patch: operations["updateZone"];
+        trace?: never;
+    };
+    "/admin/zones/{id}/label.pdf": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getZoneLabel"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/admin/zones/{id}/qr-token": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["replaceZoneQrToken"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/auth/passkeys": {
         parameters: {
             query?: never;
@@ -562,6 +898,164 @@ export interface components {
             text: string;
         };
         /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AdminArea: {
+            /** Format: uuid */
+            readonly id: string;
+            name: string;
+            active: boolean;
+            readonly zones: components["schemas"]["AdminZone"][];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AdminFieldChange: {
+            /** @enum {string} */
+            field: "name" | "email" | "phone" | "roles" | "plants" | "zones" | "hod" | "active" | "type" | "timeZone" | "emergencyPhone" | "inCharges" | "ackHours" | "closeHours" | "warnPercent" | "assignee" | "hazards" | "createdCount" | "updatedCount";
+            oldValue: string;
+            newValue: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AdminInCharge: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            active: boolean;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AdminLocation: {
+            /** Format: uuid */
+            readonly id: string;
+            name: string;
+            active: boolean;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AdminNewAreaRequest: {
+            name: string;
+            active: boolean;
+            /** Format: uuid */
+            plantId: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AdminNewZoneRequest: {
+            name: string;
+            active: boolean;
+            inChargeUserIds?: string[];
+            /** Format: uuid */
+            areaId: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AdminPlant: {
+            /** Format: uuid */
+            readonly id: string;
+            name: string;
+            active: boolean;
+            /** @enum {string} */
+            type: "plant" | "farm" | "processing" | "office";
+            timeZone: string;
+            emergencyPhone: string;
+            /** @description Active zones. */
+            readonly zoneCount: number;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AdminPlantDetail: {
+            /** Format: uuid */
+            readonly id: string;
+            name: string;
+            active: boolean;
+            /** @enum {string} */
+            type: "plant" | "farm" | "processing" | "office";
+            timeZone: string;
+            emergencyPhone: string;
+            /** @description Active zones. */
+            readonly zoneCount: number;
+            readonly areas: components["schemas"]["AdminArea"][];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AdminPlantRequest: {
+            name: string;
+            active: boolean;
+            /** @enum {string} */
+            type: "plant" | "farm" | "processing" | "office";
+            timeZone: string;
+            emergencyPhone: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AdminSlaSetting: {
+            /** @enum {string} */
+            readonly risk: "High" | "Medium" | "Low";
+            ackHours: number;
+            closeHours: number;
+            warnPercent: number;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AdminSlaSettingRequest: {
+            ackHours: number;
+            closeHours: number;
+            warnPercent: number;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AdminUser: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            email: string;
+            roles: ("reporter" | "assignee" | "ehs" | "hod" | "management" | "admin")[];
+            active: boolean;
+            phone: string;
+            readonly plantIds: string[];
+            zones: components["schemas"]["AdminUserZone"][];
+            hod: components["schemas"]["AdminUserSummary"] | null;
+            readonly openHazardCount: number;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AdminUserInputRequest: {
+            name: string;
+            email: string;
+            phone?: string;
+            roles: ("reporter" | "assignee" | "ehs" | "hod" | "management" | "admin")[];
+            plantIds?: string[];
+            zoneIds?: string[];
+            /** Format: uuid */
+            hodUserId?: string | null;
+            active?: boolean;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AdminUserPage: {
+            totalCount: number;
+            nextOffset: number | null;
+            items: components["schemas"]["AdminUserSummary"][];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AdminUserSummary: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            email: string;
+            roles: ("reporter" | "assignee" | "ehs" | "hod" | "management" | "admin")[];
+            active: boolean;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AdminUserZone: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            plantId: string;
+            name: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AdminZone: {
+            /** Format: uuid */
+            readonly id: string;
+            name: string;
+            active: boolean;
+            /** Format: uuid */
+            plantId: string;
+            plantName: string;
+            /** Format: uuid */
+            areaId: string;
+            areaName: string;
+            readonly qrUrl: string;
+            inCharges: components["schemas"]["AdminInCharge"][];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AssignHazardChangeRequest: {
             /** Format: uuid */
             id: string;
@@ -583,6 +1077,39 @@ export interface components {
             /** Format: uuid */
             assigneeId: string;
             note?: string | null;
+        };
+        /** @description It has no report text, because the hazard's plant may be outside the admin's scope. */
+        AssignedHazard: {
+            /** Format: uuid */
+            id: string;
+            refNo: string;
+            /** @enum {string} */
+            status: "Reported" | "Assigned" | "Acknowledged" | "PendingValidation" | "Returned" | "Closed" | "Invalid";
+            /** @enum {string} */
+            risk: "High" | "Medium" | "Low";
+            /** Format: uuid */
+            plantId: string;
+            plantName: string;
+            zoneName: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AuditEntry: {
+            /** @enum {string} */
+            action: "created" | "updated" | "deleted" | "qr_replaced" | "reassigned" | "imported";
+            /** @enum {string} */
+            targetType: "plant" | "area" | "zone" | "user" | "sla_setting" | "file";
+            targetName: string;
+            changes: components["schemas"]["AdminFieldChange"][];
+            id: number;
+            /** Format: date-time */
+            at: string;
+            actorName: string | null;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        AuditPage: {
+            totalCount: number;
+            nextOffset: number | null;
+            items: components["schemas"]["AuditEntry"][];
         };
         /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         CategoryBar: {
@@ -970,6 +1497,33 @@ export interface components {
             slaJobStalled: boolean;
         };
         /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        ImportIssue: {
+            /** @enum {string} */
+            code: "file_too_large" | "too_many_rows" | "not_utf8" | "unreadable_workbook" | "unbalanced_quotes" | "missing_header" | "duplicate_column" | "ambiguous_sheet" | "no_rows" | "extra_cells" | "cell_error" | "required" | "too_long" | "invalid_email" | "invalid_phone" | "rounded_phone" | "invalid_boolean" | "unknown_role" | "unknown_plant_type" | "unknown_time_zone" | "unknown_plant" | "unknown_zone" | "ambiguous_zone" | "unknown_hod" | "conflicting_row" | "admin_requires_ehs" | "last_admin" | "hod_is_self" | "hod_not_eligible" | "zones_require_assignee" | "zone_outside_plants" | "in_charge_not_eligible" | "assignee_not_eligible" | "unknown_id" | "name_taken" | "email_taken" | "in_use" | "no_active_zones" | "ack_after_close" | "import_has_errors";
+            message: string;
+            value: string;
+            row: number | null;
+            column: string | null;
+        };
+        /** @description `issues` and `changes` hold the first 200 of each. */
+        ImportResult: {
+            rowCount: number;
+            createdCount: number;
+            updatedCount: number;
+            unchangedCount: number;
+            readonly issueCount: number;
+            readonly issues: components["schemas"]["ImportIssue"][];
+            readonly changes: components["schemas"]["RecordChange"][];
+            ignoredColumns: string[];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        ImportUploadRequest: {
+            /** Format: binary */
+            file: string;
+            /** @description For the log. Default: the upload's name. */
+            fileName?: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         MarkReadRequest: {
             ids?: string[];
             /** @description Also marks this notification and every older one. */
@@ -1054,6 +1608,38 @@ export interface components {
             name: string;
         };
         /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        PatchedAdminLocationRequest: {
+            name?: string;
+            active?: boolean;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        PatchedAdminPlantRequest: {
+            name?: string;
+            active?: boolean;
+            /** @enum {string} */
+            type?: "plant" | "farm" | "processing" | "office";
+            timeZone?: string;
+            emergencyPhone?: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        PatchedAdminUserInputRequest: {
+            name?: string;
+            email?: string;
+            phone?: string;
+            roles?: ("reporter" | "assignee" | "ehs" | "hod" | "management" | "admin")[];
+            plantIds?: string[];
+            zoneIds?: string[];
+            /** Format: uuid */
+            hodUserId?: string | null;
+            active?: boolean;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        PatchedAdminZoneInputRequest: {
+            name?: string;
+            active?: boolean;
+            inChargeUserIds?: string[];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         PatchedPreferencesRequest: {
             pushEnabled?: boolean;
             /** @enum {string} */
@@ -1069,6 +1655,13 @@ export interface components {
             kind: "hazard" | "before" | "after";
             /** Format: binary */
             file: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        PlantAssignmentRequest: {
+            /** Format: uuid */
+            plantId: string;
+            /** Format: uuid */
+            assigneeId: string;
         };
         /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         PlantBar: {
@@ -1114,6 +1707,21 @@ export interface components {
             results: components["schemas"]["ChangeResult"][];
             /** Format: date-time */
             serverTime: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        ReassignmentRequest: {
+            assignments: components["schemas"]["PlantAssignmentRequest"][];
+            /** @description Also deactivate the user, atomically. */
+            deactivate: boolean;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        RecordChange: {
+            /** @enum {string} */
+            action: "created" | "updated" | "deleted" | "qr_replaced" | "reassigned" | "imported";
+            /** @enum {string} */
+            targetType: "plant" | "area" | "zone" | "user" | "sla_setting" | "file";
+            targetName: string;
+            changes: components["schemas"]["AdminFieldChange"][];
         };
         /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         RecordFirstResponseChangeRequest: {
@@ -1297,6 +1905,27 @@ export interface components {
             risk: "High" | "Medium" | "Low";
         };
         /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        SetupCheck: {
+            findings: components["schemas"]["SetupFinding"][];
+            /** Format: date-time */
+            lastSlaRunAt: string | null;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        SetupFinding: {
+            /** @enum {string} */
+            type: "sla_job_stopped" | "no_plants" | "plant_without_zones" | "inactive_user_with_hazards" | "plant_with_too_few_ehs" | "plant_without_management" | "zone_without_in_charge" | "assignee_without_hod" | "user_without_plant";
+            count: number;
+            /** @description The first 100. */
+            targets: components["schemas"]["SetupTarget"][];
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        SetupTarget: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            detail: string;
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         SignIn: {
             accessToken: string;
             refreshToken: string;
@@ -1326,6 +1955,11 @@ export interface components {
             payload?: {
                 [key: string]: unknown;
             };
+        };
+        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
+        TimeZone: {
+            name: string;
+            utcOffsetMinutes: number;
         };
         /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         TokenPair: {
@@ -1399,6 +2033,946 @@ export interface operations {
                 };
                 content: {
                     "application/json": Record<string, never>[];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    createArea: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AdminNewAreaRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AdminLocation"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    deleteArea: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    updateArea: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["PatchedAdminLocationRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AdminLocation"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listAuditEntries: {
+        parameters: {
+            query?: {
+                importId?: number;
+                offset?: number;
+                search?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AuditPage"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    applyImport: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                kind: "locations" | "users";
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["ImportUploadRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImportResult"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    previewImport: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                kind: "locations" | "users";
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["ImportUploadRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImportResult"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getImportTemplate: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                extension: "csv" | "xlsx";
+                kind: "locations" | "users";
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/csv": string;
+                    "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet": string;
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listPlants: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AdminPlant"][];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    createPlant: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AdminPlantRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AdminPlantDetail"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getPlant: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AdminPlantDetail"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    deletePlant: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    updatePlant: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["PatchedAdminPlantRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AdminPlantDetail"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getPlantLabels: {
+        parameters: {
+            query?: {
+                paper?: "a4" | "letter";
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/pdf": string;
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getSetupCheck: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SetupCheck"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listSlaSettings: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AdminSlaSetting"][];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    updateSlaSetting: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                risk: "High" | "Low" | "Medium";
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AdminSlaSettingRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AdminSlaSetting"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listTimeZones: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TimeZone"][];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listUsers: {
+        parameters: {
+            query?: {
+                active?: boolean;
+                offset?: number;
+                plantId?: string;
+                role?: "reporter" | "assignee" | "ehs" | "hod" | "management" | "admin";
+                search?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AdminUserPage"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    createUser: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AdminUserInputRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AdminUser"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getUser: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AdminUser"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    deleteUser: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    updateUser: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["PatchedAdminUserInputRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AdminUser"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listUserOpenHazards: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AssignedHazard"][];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    reassignUserHazards: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReassignmentRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AdminUser"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    createZone: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AdminNewZoneRequest"];
+            };
+        };
+        responses: {
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AdminZone"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getZone: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AdminZone"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    deleteZone: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No response body */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    updateZone: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["PatchedAdminZoneInputRequest"];
+            };
+        };
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AdminZone"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getZoneLabel: {
+        parameters: {
+            query?: {
+                paper?: "a4" | "letter";
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/pdf": string;
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    replaceZoneQrToken: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AdminZone"];
                 };
             };
             /** @description Refused */
