@@ -11,7 +11,7 @@ def user(db):
 
 
 @pytest.fixture
-def request_code(api_client, mailoutbox, user):
+def request_code(api_client, user, mailoutbox):
     """Return a function that requests a code for `user` and reads it from the email."""
 
     def request():

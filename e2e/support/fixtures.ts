@@ -1,0 +1,78 @@
+import fs from "node:fs";
+import os from "node:os";
+import path from "node:path";
+
+import { test as base, type BrowserContext, type BrowserContextOptions } from "@playwright/test";
+
+import { findChromium } from "../../dev/scripts/prerequisites";
+import { APP_URL } from "./addresses";
+import { Device } from "./device";
+import { writeQrVideo } from "./images";
+import { createSite, type Site } from "./site";
+
+export { expect } from "@playwright/test";
+
+const PHONE_OPTIONS: BrowserContextOptions = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  locale: "en-GB",
+  timezoneId: "UTC",
+  permissions: ["camera"],
+};
+
+interface TestFixtures {
+  site: Site;
+  /** Launches a fresh install, and signs the user in when one is given. */
+  openDevice: (user?: { email: string }, options?: BrowserContextOptions) => Promise<Device>;
+  /** Sets the QR code that the camera sees the next time it opens. */
+  showQrCode: (text: string) => void;
+}
+
+export const test = base.extend<TestFixtures, { cameraVideoPath: string }>({
+  cameraVideoPath: [
+    async ({}, provide) => {
+      const directory = fs.mkdtempSync(path.join(os.tmpdir(), "cordon-camera-"));
+      const videoPath = path.join(directory, "camera.y4m");
+      writeQrVideo(videoPath, "not a zone code");
+      await provide(videoPath);
+      fs.rmSync(directory, { recursive: true });
+    },
+    { scope: "worker" },
+  ],
+
+  launchOptions: async ({ cameraVideoPath }, provide) => {
+    await provide({
+      executablePath: findChromium(),
+      args: [
+        "--disable-gpu",
+        "--disable-quic",
+        "--use-fake-device-for-media-stream",
+        `--use-file-for-fake-video-capture=${cameraVideoPath}`,
+      ],
+    });
+  },
+
+  showQrCode: async ({ cameraVideoPath }, provide) => {
+    await provide((text) => writeQrVideo(cameraVideoPath, text));
+  },
+
+  site: async ({}, provide) => {
+    await provide(await createSite());
+  },
+
+  openDevice: async ({ browser }, provide) => {
+    const contexts: BrowserContext[] = [];
+    await provide(async (user, options) => {
+      const context = await browser.newContext({ ...PHONE_OPTIONS, ...options });
+      contexts.push(context);
+      // Metro's sockets would reload the page whenever a source file is saved.
+      await context.routeWebSocket(/\/(hot|message)\b/, () => {});
+      const device = new Device(await context.newPage());
+      device.page.on("pageerror", (error) => console.error(error));
+      await device.page.goto(APP_URL);
+      if (user) await device.signIn(user);
+      return device;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});

@@ -1,0 +1,17 @@
+// Serves the API for the end-to-end tests, on a new database without sample data.
+import { execFileSync } from "node:child_process";
+
+import { buildDatabaseUrl } from "../../dev/scripts/database-url";
+import { DEV_MANAGE_SCRIPT } from "../../dev/scripts/paths";
+import { findPython } from "../../dev/scripts/prerequisites";
+import { API_PORT, API_URL } from "./addresses";
+
+const python = findPython();
+const env = { ...process.env, DATABASE_URL: buildDatabaseUrl("e2e"), PUBLIC_URL: API_URL };
+
+function runCommand(...commandArguments: string[]): void {
+  execFileSync(python, [DEV_MANAGE_SCRIPT, ...commandArguments], { env, stdio: "inherit" });
+}
+
+runCommand("prepare_database", "--recreate", "--no-seed");
+runCommand("serve", `--port=${API_PORT}`);
