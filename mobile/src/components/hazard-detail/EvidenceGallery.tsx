@@ -1,0 +1,33 @@
+import { StyleSheet, View } from "react-native";
+
+import type { LocalHazard } from "@/lib/hazards/types";
+import { getFeaturedEvidence, getUnfeaturedReportEvidence } from "@/lib/resolving/evidence";
+import { spacing } from "@/theme";
+
+import { EvidencePhoto } from "./EvidencePhoto";
+import { EvidenceThumbnails } from "./EvidenceThumbnails";
+
+export function EvidenceGallery({ hazard }: { hazard: LocalHazard }) {
+  return (
+    <View style={styles.gallery}>
+      <View style={styles.featured}>
+        {getFeaturedEvidence(hazard).map((photo) => (
+          <EvidencePhoto
+            key={photo.id}
+            hazard={hazard}
+            photo={photo}
+            size="full"
+            style={styles.photo}
+          />
+        ))}
+      </View>
+      <EvidenceThumbnails hazard={hazard} photos={getUnfeaturedReportEvidence(hazard)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  gallery: { gap: spacing.sm },
+  featured: { flexDirection: "row", gap: spacing.sm, width: "100%", aspectRatio: 1.95 },
+  photo: { flex: 1 },
+});

@@ -1,0 +1,100 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ExportRecordButton } from "@/components/exports/ExportRecordButton";
+import { DeliveryCard } from "@/components/sync/DeliveryCard";
+import { UnsentChangesCard } from "@/components/sync/UnsentChangesCard";
+import { ScreenHeader, ScreenLayout } from "@/components/ui";
+import { CommandBar } from "@/components/workflow/CommandBar";
+import { WorkflowSheet, type WorkflowSheetType } from "@/components/workflow/WorkflowSheet";
+import { useCurrentUser } from "@/hooks/use-current-user";
+import { useDrafts } from "@/hooks/use-draft";
+import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
+import { useReference } from "@/hooks/use-reference";
+import { useSaveChange } from "@/hooks/use-save-change";
+import { useSyncNow } from "@/hooks/use-sync-now";
+import { getAvailableCommands } from "@/lib/hazards/commands";
+import type { LocalHazard } from "@/lib/hazards/types";
+import { getActionDraftKey } from "@/lib/resolving/action-form";
+import { getPinnedCommands, type PinnedType } from "@/lib/resolving/pinned-commands";
+
+import { ActionList } from "./ActionList";
+import { AssignmentCard } from "./AssignmentCard";
+import { CommentList } from "./CommentList";
+import { EarlierFixesCard } from "./EarlierFixesCard";
+import { EvidenceGallery } from "./EvidenceGallery";
+import { HazardNotices } from "./HazardNotices";
+import { HazardSummary } from "./HazardSummary";
+import { Timeline } from "./Timeline";
+import { TimersCard } from "./TimersCard";
+
+export function HazardDetailView({ hazard }: { hazard: LocalHazard }) {
+  const { t } = useTranslation("hazards");
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const refreshProps = usePullToRefresh(useSyncNow());
+  const { saveChange, isSaving } = useSaveChange(hazard);
+  const { data: actionDrafts } = useDrafts(getActionDraftKey(hazard.id));
+  // Loaded ahead of the Review sheet, which preselects an assignee as it opens.
+  useReference();
+  const [sheet, setSheet] = useState<{ type: WorkflowSheetType; hazard: LocalHazard } | null>(null);
+
+  const commands = getAvailableCommands(hazard, user);
+  const pinnedCommands = getPinnedCommands(commands);
+  const canReassign = commands.some(
+    ({ type, blockedReason }) => type === "assign_hazard" && !blockedReason,
+  );
+
+  function openSheet(type: WorkflowSheetType): void {
+    setSheet({ type, hazard });
+  }
+
+  function runCommand(type: PinnedType): void {
+    if (type === "acknowledge_hazard" || type === "submit_for_validation")
+      void saveChange({ type, payload: {} });
+    else if (type === "add_action") navigation.navigate("ActionForm", { hazardId: hazard.id });
+    else openSheet(type);
+  }
+
+  return (
+    <>
+      <ScreenLayout
+        testID="hazard-detail"
+        header={
+          <ScreenHeader
+            title={hazard.refNo ?? t("detail.unnumberedTitle")}
+            trailing={<ExportRecordButton hazard={hazard} />}
+          />
+        }
+        footer={
+          pinnedCommands.length > 0 ? (
+            <CommandBar
+              commands={pinnedCommands}
+              hasActionDraft={Boolean(actionDrafts?.length)}
+              isSaving={isSaving}
+              onPress={runCommand}
+            />
+          ) : null
+        }
+        {...refreshProps}
+      >
+        <UnsentChangesCard hazard={hazard} />
+        <DeliveryCard hazard={hazard} />
+        <EvidenceGallery hazard={hazard} />
+        <HazardSummary hazard={hazard} />
+        <HazardNotices hazard={hazard} />
+        <TimersCard hazard={hazard} />
+        <ActionList hazard={hazard} />
+        <AssignmentCard
+          hazard={hazard}
+          onReassign={canReassign ? () => openSheet("assign_hazard") : undefined}
+        />
+        <EarlierFixesCard hazard={hazard} />
+        <CommentList hazard={hazard} onAddComment={() => openSheet("add_comment")} />
+        <Timeline events={hazard.events} />
+      </ScreenLayout>
+      {sheet ? <WorkflowSheet {...sheet} onClose={() => setSheet(null)} /> : null}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Avatar, ThemedText } from "@/components/ui";
+import { spacing } from "@/theme";
+
+interface PersonHeaderProps {
+  name: string;
+  subtitle: string;
+  trailing?: ReactNode;
+}
+
+export function PersonHeader({ name, subtitle, trailing }: PersonHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <Avatar name={name} size={36} variant="info" />
+      <View style={styles.text}>
+        <ThemedText variant="rowTitle">{name}</ThemedText>
+        <ThemedText variant="metadata" color="textMuted" tabular>
+          {subtitle}
+        </ThemedText>
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  text: { flex: 1 },
+});

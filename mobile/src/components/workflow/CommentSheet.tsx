@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+
+import { useCurrentUser } from "@/hooks/use-current-user";
+import { addCommentSchema } from "@/lib/hazards/schemas";
+import { LIMITS } from "@/lib/hazards/workflow";
+
+import { NoteSheet } from "./NoteSheet";
+import type { WorkflowSheetProps } from "./sheet-props";
+
+export function CommentSheet({ hazard, onClose }: WorkflowSheetProps) {
+  const { t } = useTranslation("hazards");
+  const user = useCurrentUser();
+  const isAnonymous = hazard.confidential && hazard.reporterId === user.id;
+  return (
+    <NoteSheet
+      hazard={hazard}
+      onClose={onClose}
+      title={t("comments.add")}
+      field={{
+        label: t("comments.field"),
+        hint: isAnonymous ? t("comments.confidentialHint") : undefined,
+        limit: LIMITS.comment,
+      }}
+      noteSchema={addCommentSchema.shape.text}
+      submitLabel={t("comments.post")}
+      buildChange={(text) => ({ type: "add_comment", payload: { text } })}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+
+import { unwrapResponse } from "@/lib/api/client";
+import type { RemoteHazardFilter } from "@/lib/api/types";
+import { toHazardListItem } from "@/lib/hazards/list-item";
+
+import { queryKeys } from "./query-keys";
+import { useApi } from "./use-api";
+
+const PAGE_SIZE = 50;
+
+/** Pages through the server's whole history. The result is not stored on the phone. */
+export function useRemoteHazards(filter: RemoteHazardFilter, { enabled = true } = {}) {
+  const api = useApi();
+  // The key omits `api`: there is one client, and the cache is cleared for each user.
+  // eslint-disable-next-line @tanstack/query/exhaustive-deps
+  return useInfiniteQuery({
+    queryKey: queryKeys.remoteHazards(filter),
+    enabled,
+    initialPageParam: undefined as string | undefined,
+    queryFn: async ({ pageParam, signal }) => {
+      const query = { ...filter, cursor: pageParam, limit: PAGE_SIZE };
+      const page = await unwrapResponse(api.GET("/hazards", { params: { query }, signal }));
+      return { ...page, hazards: page.hazards.map(toHazardListItem) };
+    },
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}

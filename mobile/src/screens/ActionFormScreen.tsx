@@ -1,0 +1,53 @@
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { HazardUnavailable } from "@/components/hazard-detail/HazardUnavailable";
+import { ScreenHeader, ScreenLayout, SkeletonList } from "@/components/ui";
+import { ActionForm } from "@/components/workflow/ActionForm";
+import { useDraft } from "@/hooks/use-draft";
+import { useHazard } from "@/hooks/use-hazard";
+import { useReference } from "@/hooks/use-reference";
+import {
+  getActionDraftKey,
+  getPlantDate,
+  hasActionContent,
+  type ActionValues,
+} from "@/lib/resolving/action-form";
+import type { RootScreenProps } from "@/navigation/types";
+
+export function ActionFormScreen({ route }: RootScreenProps<"ActionForm">) {
+  const { hazardId } = route.params;
+  const { t } = useTranslation("hazards");
+  const { data: hazard, error, refetch } = useHazard(hazardId);
+  const { data: reference, isPending: isReferencePending } = useReference();
+  const { draft, isLoading, saveDraft, clearDraft } = useDraft<ActionValues>(
+    getActionDraftKey(hazardId),
+  );
+  const [openedAt] = useState(Date.now);
+
+  const storeDraft = useCallback(
+    (values: ActionValues) => (hasActionContent(values) ? saveDraft(values) : clearDraft()),
+    [saveDraft, clearDraft],
+  );
+
+  if (!hazard || isLoading || isReferencePending) {
+    return (
+      <ScreenLayout header={<ScreenHeader title={t("actionForm.title")} dismissIcon="close" />}>
+        {error ? (
+          <HazardUnavailable error={error} onRetry={() => void refetch()} />
+        ) : (
+          <SkeletonList />
+        )}
+      </ScreenLayout>
+    );
+  }
+  const timeZone = reference?.plants.find(({ id }) => id === hazard.plantId)?.timeZone;
+  return (
+    <ActionForm
+      hazard={hazard}
+      today={getPlantDate(openedAt, timeZone)}
+      draft={draft}
+      storeDraft={storeDraft}
+    />
+  );
+}
