@@ -1,0 +1,31 @@
+import type { KeyValueStore } from "@/platform/key-value-store";
+
+/** JSON copies of server responses, private to one user and removed at sign-out. */
+export class UserCache {
+  private readonly keyPrefix: string;
+
+  constructor(
+    private readonly store: KeyValueStore,
+    userId: string,
+  ) {
+    this.keyPrefix = `cordon.cache.${userId}.`;
+  }
+
+  async read<Value>(key: string): Promise<Value | null> {
+    const json = await this.store.getItem(this.keyPrefix + key);
+    return json === null ? null : (JSON.parse(json) as Value);
+  }
+
+  write(key: string, value: unknown): Promise<void> {
+    return this.store.setItem(this.keyPrefix + key, JSON.stringify(value));
+  }
+
+  async remove(keys: string[]): Promise<void> {
+    await Promise.all(keys.map((key) => this.store.removeItem(this.keyPrefix + key)));
+  }
+
+  async clear(): Promise<void> {
+    const keys = await this.store.getAllKeys();
+    await this.store.multiRemove(keys.filter((key) => key.startsWith(this.keyPrefix)));
+  }
+}

@@ -1,0 +1,73 @@
+import { unwrapResponse } from "@/lib/api/client";
+import { NetworkError } from "@/lib/api/errors";
+import type { PullResponse } from "@/lib/api/types";
+import type { Executor } from "@/lib/database/database";
+import { readMetadata, writeMetadata } from "@/lib/database/sync-metadata";
+import {
+  deleteHazards,
+  deleteStaleHazards,
+  markHazardsStale,
+  storeServerHazards,
+} from "@/lib/hazards/hazard-store";
+
+import type { SyncContext } from "./context";
+
+export interface PullOutcome {
+  hasChanges: boolean;
+  /** The server restarted the pull, because the user's scope or its own epoch changed. */
+  wasReset: boolean;
+}
+
+async function fetchPage(context: SyncContext, cursor: string | null): Promise<PullResponse> {
+  const page = await unwrapResponse(
+    context.api.client.GET("/sync/pull", { params: { query: { since: cursor ?? undefined } } }),
+  );
+  if (!Array.isArray(page?.hazards)) {
+    throw new NetworkError("Pull response has no hazards array");
+  }
+  return page;
+}
+
+/** Stores a page with its cursor, and returns whether any hazard changed. */
+async function storePage(
+  context: SyncContext,
+  executor: Executor,
+  page: PullResponse,
+): Promise<boolean> {
+  // Such a page is already the first one of the full pull.
+  if (page.resetRequired) {
+    await markHazardsStale(executor);
+  }
+  await deleteHazards(executor, page.removedHazardIds);
+  await storeServerHazards(executor, context.viewerStore.getState(), page.hazards);
+  const staleCount = page.hasMore ? 0 : await deleteStaleHazards(executor);
+  await writeMetadata(executor, "cursor", page.cursor);
+  await writeMetadata(executor, "serverTime", page.serverTime);
+  return page.hazards.length + page.removedHazardIds.length + staleCount > 0;
+}
+
+/** Pulls until the phone is up to date. An interrupted pull resumes at its last stored page. */
+export async function pullHazards(context: SyncContext): Promise<PullOutcome> {
+  const { database, syncStore } = context;
+  const outcome: PullOutcome = { hasChanges: false, wasReset: false };
+  let receivedCount = 0;
+  try {
+    for (;;) {
+      const cursor = await database.read((executor) => readMetadata(executor, "cursor"));
+      const page = await fetchPage(context, cursor);
+      outcome.wasReset ||= page.resetRequired;
+      if (await database.write((executor) => storePage(context, executor, page))) {
+        outcome.hasChanges = true;
+        context.notifyChange("records");
+      }
+      if (!page.hasMore) {
+        return outcome;
+      }
+      receivedCount += page.hazards.length;
+      const totalCount = receivedCount + page.remainingCount;
+      syncStore.setState({ pullProgress: { receivedCount, totalCount } });
+    }
+  } finally {
+    syncStore.setState({ pullProgress: null });
+  }
+}
