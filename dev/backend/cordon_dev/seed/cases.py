@@ -10,7 +10,7 @@ from . import scenarios
 from .scenarios import Scenario
 
 HISTORY_DAY_COUNT = 182
-HISTORY_CASE_COUNT = 96
+HISTORY_CASE_COUNT = 78
 RECENT_DAY_COUNT = 8
 
 

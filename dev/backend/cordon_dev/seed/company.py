@@ -1,4 +1,4 @@
-"""The sample company: its sites, people and test logins. Phone numbers are in the 555-01xx range."""
+"""The sample company: its sites, people and test logins. Phone numbers are fictional."""
 
 from dataclasses import dataclass
 

@@ -10,9 +10,11 @@ from django.utils import timezone
 
 from cordon.escalations.services import run_sla_job
 from cordon.hazards.models import Hazard
+from cordon.hazards.services.changes import Change, apply_change
 from cordon.hazards.services.photos import upload_photo
+from cordon.hazards.visibility import Scope
+from cordon.hazards.workflow import ChangeType
 from cordon.notifications.models import Notification
-from cordon.sync.push import push_changes
 
 from .cases import generate_cases
 from .company import Company
@@ -24,17 +26,15 @@ UNREAD_PERIOD = timedelta(hours=12)
 
 def apply_step(step: Step) -> None:
     version = Hazard.objects.filter(id=step.hazard_id).values_list("version", flat=True).first()
-    change = {
-        "id": str(uuid4()),
-        "type": step.change_type,
-        "hazardId": str(step.hazard_id),
-        "version": version or 0,
-        "occurredAt": step.at.isoformat(),
-        "payload": step.payload,
-    }
-    [result] = push_changes(user=step.user, changes=[change])
-    if "error" in result:
-        raise RuntimeError(f"The server refused sample change {change}: {result['error']}")
+    change = Change(
+        id=uuid4(),
+        type=ChangeType(step.change_type),
+        hazard_id=step.hazard_id,
+        version=version or 0,
+        occurred_at=step.at,
+        payload=step.payload,
+    )
+    apply_change(scope=Scope(step.user), change=change, received_at=step.at)
     if step.photo:
         upload_photo(
             user=step.user,
