@@ -1,0 +1,189 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import Siren from "lucide-react-native/icons/siren";
+import { useController, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import {
+  InlineBanner,
+  LabeledButton,
+  ScreenHeader,
+  ScreenLayout,
+  SurfaceCard,
+  SwitchRow,
+  ThemedText,
+} from "@/components/ui";
+import { useErrorMessage } from "@/hooks/use-error-message";
+import { useReportAutosave, type ReportDraftStore } from "@/hooks/use-report-autosave";
+import { useSubmitChange } from "@/hooks/use-submit-change";
+import { createHazardSchema } from "@/lib/hazards/schemas";
+import type { OutboxEntry } from "@/lib/hazards/types";
+import { LIMITS } from "@/lib/hazards/workflow";
+import {
+  getReportDraftKey,
+  type ReportPayload,
+  type ReportValues,
+} from "@/lib/report/report-draft";
+
+import { CategoryPicker } from "./CategoryPicker";
+import { DescriptionField } from "./DescriptionField";
+import { LinkedZoneResolver } from "./LinkedZoneResolver";
+import { LocationCard } from "./LocationCard";
+import { PhotoField } from "./PhotoField";
+import { RiskPicker } from "./RiskPicker";
+
+interface ReportFormProps {
+  hazardId: string;
+  initialValues: ReportValues;
+  /** From a zone link. Its zone is filled in once it is known. */
+  qrToken?: string;
+  /** The refused report that this one replaces. */
+  refusedEntry?: OutboxEntry;
+  draftStore: ReportDraftStore;
+  onSubmitted: () => void;
+}
+
+export function ReportForm({
+  hazardId,
+  initialValues,
+  qrToken,
+  refusedEntry,
+  draftStore,
+  onSubmitted,
+}: ReportFormProps) {
+  const { t } = useTranslation("report");
+  const getErrorMessage = useErrorMessage();
+  const submitChange = useSubmitChange();
+  const form = useForm<ReportPayload>({
+    defaultValues: initialValues,
+    resolver: zodResolver(createHazardSchema),
+  });
+  const autosave = useReportAutosave({ hazardId, form, draftStore });
+
+  const { control } = form;
+  const { errors, isSubmitting } = form.formState;
+  const { field: zoneId } = useController({ control, name: "zoneId" });
+  const { field: photoIds } = useController({ control, name: "photoIds" });
+  const { field: category } = useController({ control, name: "category" });
+  const { field: risk } = useController({ control, name: "risk" });
+  const { field: description } = useController({ control, name: "description" });
+  const { field: confidential } = useController({ control, name: "confidential" });
+  const hasPhoto = photoIds.value.length > 0;
+
+  async function submitReport(payload: ReportPayload) {
+    autosave.setEnabled(false);
+    try {
+      await submitChange.mutateAsync({
+        type: "create_hazard",
+        hazardId,
+        payload,
+        draftKey: getReportDraftKey(hazardId),
+        replacesChangeId: refusedEntry?.id,
+      });
+    } catch {
+      // The footer shows the failure, and the form keeps its values.
+      autosave.setEnabled(true);
+      return;
+    }
+    void notificationAsync(NotificationFeedbackType.Success);
+    onSubmitted();
+  }
+
+  function getFooterMessage(): string | null {
+    if (!hasPhoto) return t("errors.photoRequired");
+    if (Object.keys(errors).length > 0) return t("errors.summary");
+    return submitChange.isError ? t("form.saveFailed") : null;
+  }
+
+  const footerMessage = getFooterMessage();
+  const descriptionErrorKey =
+    errors.description?.message === "too_long" ? "descriptionTooLong" : "descriptionTooShort";
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title={t(refusedEntry ? "form.correctTitle" : "form.title")}
+          dismissIcon="close"
+        />
+      }
+      footer={
+        <>
+          {footerMessage ? (
+            <ThemedText
+              aria-live="polite"
+              variant="label"
+              align="center"
+              color={hasPhoto ? "danger" : "textSecondary"}
+            >
+              {footerMessage}
+            </ThemedText>
+          ) : null}
+          <LabeledButton
+            label={t("form.submit")}
+            disabled={!hasPhoto}
+            loading={isSubmitting}
+            onPress={() => void form.handleSubmit(submitReport)()}
+          />
+        </>
+      }
+    >
+      {refusedEntry ? (
+        <InlineBanner
+          variant="danger"
+          title={t("form.refusedTitle")}
+          message={getErrorMessage(refusedEntry.error?.code)}
+        />
+      ) : null}
+      {qrToken ? (
+        <LinkedZoneResolver
+          qrToken={qrToken}
+          hasZone={zoneId.value !== ""}
+          onResolve={zoneId.onChange}
+        />
+      ) : null}
+      <LocationCard
+        zoneId={zoneId.value}
+        onChange={(id) => zoneId.onChange(id ?? "")}
+        error={errors.zoneId && t("errors.zoneRequired")}
+      />
+      <PhotoField
+        label={t("form.photos")}
+        photoIds={photoIds.value}
+        onChange={photoIds.onChange}
+        maxCount={LIMITS.hazardPhotos.max}
+        onBeforePick={autosave.saveNow}
+      />
+      <CategoryPicker value={category.value} onChange={category.onChange} />
+      <RiskPicker
+        value={risk.value}
+        onChange={risk.onChange}
+        error={errors.risk && t("errors.riskRequired")}
+      />
+      {risk.value === "High" ? (
+        <InlineBanner
+          variant="danger"
+          icon={Siren}
+          title={t("form.highRiskTitle")}
+          message={t("form.highRiskMessage")}
+        />
+      ) : null}
+      <DescriptionField
+        value={description.value}
+        onChange={description.onChange}
+        category={category.value}
+        error={errors.description && t(`errors.${descriptionErrorKey}`, LIMITS.description)}
+      />
+      <SurfaceCard padded={false}>
+        <SwitchRow
+          icon={EyeOff}
+          title={t("form.confidential")}
+          subtitle={t("form.confidentialMessage")}
+          value={confidential.value === true}
+          onValueChange={confidential.onChange}
+        />
+      </SurfaceCard>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,71 @@
+import { useMutation } from "@tanstack/react-query";
+import { useEffect, useEffectEvent } from "react";
+
+import type { ImagePickResult } from "@/platform/image-picker";
+
+import { useAttachPhoto } from "./use-attach-photo";
+import { useServices } from "./use-services";
+
+export type PhotoOrigin = "camera" | "gallery";
+
+interface PhotoPickerOptions {
+  remainingCount: number;
+  /** Called once per stored photo, so that a later failure does not lose the earlier ones. */
+  onAttach: (photoId: string) => void;
+  onBeforePick?: () => Promise<void>;
+}
+
+interface PhotoPicker {
+  pickPhotos: (origin: PhotoOrigin) => void;
+  isAttaching: boolean;
+  hasFailed: boolean;
+  deniedOrigin: PhotoOrigin | undefined;
+}
+
+export function usePhotoPicker({
+  remainingCount,
+  onAttach,
+  onBeforePick,
+}: PhotoPickerOptions): PhotoPicker {
+  const { imagePicker } = useServices();
+  const attachPhoto = useAttachPhoto();
+
+  async function openPicker(origin: PhotoOrigin): Promise<ImagePickResult> {
+    await onBeforePick?.();
+    return origin === "camera"
+      ? imagePicker.takePhoto()
+      : imagePicker.pickFromGallery(remainingCount);
+  }
+
+  const attach = useMutation({
+    networkMode: "always",
+    mutationFn: async (uris: string[]) => {
+      for (const uri of uris.slice(0, remainingCount)) onAttach(await attachPhoto.mutateAsync(uri));
+    },
+  });
+
+  const pick = useMutation({
+    networkMode: "always",
+    mutationFn: openPicker,
+    onMutate: () => attach.reset(),
+    onSuccess: (result) => {
+      if (result.status === "picked") attach.mutate(result.uris);
+    },
+  });
+
+  const attachRecoveredPhotos = useEffectEvent((uris: string[]) => {
+    if (uris.length > 0) attach.mutate(uris);
+  });
+
+  // Android may kill the app while its camera is open, and keeps the result for the next launch.
+  useEffect(() => {
+    void imagePicker.getPendingUris().then((uris) => attachRecoveredPhotos(uris));
+  }, [imagePicker]);
+
+  return {
+    pickPhotos: pick.mutate,
+    isAttaching: attach.isPending,
+    hasFailed: pick.isError || attach.isError,
+    deniedOrigin: pick.data?.status === "denied" ? pick.variables : undefined,
+  };
+}

@@ -1,0 +1,45 @@
+import type { z } from "zod";
+
+import type { createHazardSchema } from "@/lib/hazards/schemas";
+
+export const REPORT_DRAFT_KEY_PREFIX = "report:";
+
+export type ReportPayload = z.infer<typeof createHazardSchema>;
+
+/** An unfinished report. `zoneId` is empty and `risk` is absent until the user chooses them. */
+export type ReportValues = Omit<ReportPayload, "risk"> & Partial<Pick<ReportPayload, "risk">>;
+
+export interface ReportDraft {
+  hazardId: string;
+  values: ReportValues;
+  /** True until the user leaves the form, so at launch it means that the app was killed. */
+  isOpen: boolean;
+}
+
+export const EMPTY_REPORT: ReportValues = {
+  zoneId: "",
+  category: "Safety",
+  description: "",
+  photoIds: [],
+  confidential: false,
+};
+
+export function getReportDraftKey(hazardId: string): string {
+  return `${REPORT_DRAFT_KEY_PREFIX}${hazardId}`;
+}
+
+/** Whether the form holds work that would take more than a few taps to redo. */
+export function hasReportContent(values: ReportValues): boolean {
+  return values.photoIds.length > 0 || values.description.trim() !== "";
+}
+
+/** Adds `phrase` as a new sentence, so that text the user has typed is never replaced. */
+export function appendPhrase(description: string, phrase: string): string {
+  const text = description.trimEnd();
+  if (text === "") return phrase;
+  return /[.!?।]$/.test(text) ? `${text} ${phrase}` : `${text}. ${phrase}`;
+}
+
+export function removePhrase(description: string, phrase: string): string {
+  return description.replace(` ${phrase}`, "").replace(phrase, "").trimStart();
+}
