@@ -1,0 +1,67 @@
+"""Everything that the PDF record of one hazard shows."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from io import BytesIO
+from typing import Any
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+from PIL import Image
+
+from cordon.accounts.models import User
+from cordon.exports.sla_results import build_sla_results
+from cordon.hazards.models import Hazard, Photo
+from cordon.hazards.serialization import serialize_hazards
+from cordon.hazards.visibility import filter_visible_hazards
+
+# About 300 dots per inch at the printed size, and small enough to send by email.
+PHOTO_MAX_SIZE = (1000, 1000)
+PHOTO_QUALITY = 80
+
+
+@dataclass(frozen=True)
+class HazardRecord:
+    # As `serialize_hazards` returns it, so a confidential reporter is already removed.
+    hazard: dict[str, Any]
+    ack_result: str
+    close_result: str
+    time_zone: ZoneInfo
+    # JPEG bytes. A photo that is not uploaded, or whose file is lost, is absent.
+    photos: dict[UUID, bytes]
+    exported_by: str
+    exported_at: datetime
+
+
+def get_hazard_record(*, viewer: User, hazard_id: UUID) -> HazardRecord:
+    now = timezone.now()
+    ack_result, close_result, time_zone = get_object_or_404(
+        filter_visible_hazards(viewer)
+        .annotate(**build_sla_results(now))
+        .values_list("ack_result", "close_result", "plant__time_zone"),
+        id=hazard_id,
+    )
+    [hazard] = serialize_hazards(Hazard.objects.filter(id=hazard_id), viewer)
+    photos = Photo.objects.filter(hazard_id=hazard_id, uploaded_at__isnull=False)
+    return HazardRecord(
+        hazard=hazard,
+        ack_result=ack_result,
+        close_result=close_result,
+        time_zone=ZoneInfo(time_zone),
+        photos={photo.id: content for photo in photos if (content := _read_reduced_photo(photo))},
+        exported_by=viewer.name,
+        exported_at=now,
+    )
+
+
+def _read_reduced_photo(photo: Photo) -> bytes | None:
+    output = BytesIO()
+    try:
+        with photo.file.open("rb") as file, Image.open(file) as image:
+            image.thumbnail(PHOTO_MAX_SIZE)
+            image.convert("RGB").save(output, "JPEG", quality=PHOTO_QUALITY)
+    except FileNotFoundError:
+        return None
+    return output.getvalue()

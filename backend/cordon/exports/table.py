@@ -1,0 +1,71 @@
+"""Reads hazards as the rows of a list export, one batch at a time."""
+
+from collections.abc import Iterator
+from typing import Any
+
+from django.db.models import QuerySet
+from django.utils import timezone
+
+from cordon.accounts.models import User
+from cordon.exports.columns import COLUMNS, REPORTER_COLUMN, CellType
+from cordon.exports.labels import ANONYMOUS_LABEL
+from cordon.exports.sla_results import build_sla_results
+from cordon.hazards.models import Hazard, format_ref_no
+from cordon.hazards.visibility import Scope
+
+BATCH_SIZE = 2500
+
+Row = list[Any]
+
+COLUMN_SOURCES = [column.source for column in COLUMNS]
+REPORTER_INDEX = COLUMNS.index(REPORTER_COLUMN)
+CONFIDENTIAL_INDEX = COLUMN_SOURCES.index("confidential")
+REF_NUMBER_INDEX = COLUMN_SOURCES.index("ref_number")
+
+
+def get_column_indexes(*cell_types: CellType) -> list[int]:
+    return [index for index, column in enumerate(COLUMNS) if column.cell_type in cell_types]
+
+
+class HazardTable:
+    """Translates its words when it is created: a stream is read after the view has returned."""
+
+    def __init__(self, hazards: QuerySet[Hazard], viewer: User) -> None:
+        self.titles = [str(column.title) for column in COLUMNS]
+        self._hazards = hazards.annotate(**build_sla_results(timezone.now()))
+        self._scope = Scope(viewer)
+        self._anonymous_label = str(ANONYMOUS_LABEL)
+        self._ref_no_indexes = get_column_indexes(CellType.REF_NO)
+        self._labels_by_index = [
+            (index, {value: str(label) for value, label in column.value_labels.items()})
+            for index, column in enumerate(COLUMNS)
+            if column.value_labels
+        ]
+
+    def read_batches(self) -> Iterator[list[Row]]:
+        """Yield the rows, newest first. Keyset pages hold no cursor open for a slow download."""
+        records = self._hazards.order_by("-reported_at", "-ref_number").values_list(
+            *COLUMN_SOURCES, "reporter_id", "plant_id", "reported_at"
+        )
+        remaining_records = records
+        while batch := list(remaining_records[:BATCH_SIZE]):
+            yield [self._format_record(record) for record in batch]
+            if len(batch) < BATCH_SIZE:
+                return
+            ref_number, reported_at = batch[-1][REF_NUMBER_INDEX], batch[-1][-1]
+            remaining_records = records.filter(reported_at__lte=reported_at).exclude(
+                reported_at=reported_at, ref_number__gte=ref_number
+            )
+
+    def _format_record(self, record: tuple[Any, ...]) -> Row:
+        *row, reporter_id, plant_id, _reported_at = record
+        if not self._scope.can_see_reporter(
+            plant_id=plant_id, reporter_id=reporter_id, confidential=row[CONFIDENTIAL_INDEX]
+        ):
+            row[REPORTER_INDEX] = self._anonymous_label
+        for index, value_labels in self._labels_by_index:
+            row[index] = value_labels.get(row[index])
+        for index in self._ref_no_indexes:
+            if row[index] is not None:
+                row[index] = format_ref_no(row[index])
+        return row
