@@ -29,6 +29,8 @@ export class Database {
         const rows = await connection.query(sql, params);
         return { rows: method === "get" ? (rows[0] as unknown[]) : rows };
       },
+      // The driver reads `casing` only from its third argument.
+      undefined,
       { casing: "snake_case" },
     );
   }
