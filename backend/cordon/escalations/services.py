@@ -1,9 +1,12 @@
 from collections.abc import Sequence
 from datetime import datetime
+from typing import Any
+from uuid import UUID, uuid4
 
 from django.db import connection, transaction
 from django.utils import timezone
 
+from cordon.common.bulk import copy_rows, encode_json
 from cordon.escalations.models import SlaJobStatus
 from cordon.escalations.recipients import RecipientDirectory
 from cordon.escalations.thresholds import LEVEL_BY_STAGE, Crossing, advance_timers
@@ -44,7 +47,7 @@ SAVED_FIELDS = ("id", "ack_stage", "close_stage", "escalation_level", "next_thre
 def run_sla_job() -> int:
     """Notify every threshold that has passed, and return the number of hazards processed.
 
-    Its only state is in the hazards' rows, so it catches up after downtime and can run twice at once.
+    Its state is in the hazards' rows, so it catches up after downtime and is safe in parallel.
     """
     now = timezone.now()
     hazard_count = 0
@@ -69,7 +72,7 @@ def process_batch(now: datetime) -> int:
 
     crossings = [crossing for hazard in hazards for crossing in advance_timers(hazard, now)]
     save_timers(hazards)
-    Event.objects.bulk_create(build_event(crossing, now) for crossing in crossings)
+    copy_rows(Event, [build_event_row(crossing, now) for crossing in crossings])
     notify_crossings(crossings, RecipientDirectory(hazards))
     mark_hazards_changed([hazard.id for hazard in hazards])
     broadcast_change(
@@ -85,20 +88,21 @@ def save_timers(hazards: Sequence[Hazard]) -> None:
         cursor.execute(SAVE_TIMERS_SQL, columns)
 
 
-def build_event(crossing: Crossing, now: datetime) -> Event:
+def build_event_row(crossing: Crossing, now: datetime) -> dict[str, Any]:
     level = LEVEL_BY_STAGE[crossing.stage]
     changes = [{"field": "timer", "oldValue": None, "newValue": crossing.timer.value}]
     if level:
         changes.append(
             {"field": "escalationLevel", "oldValue": str(level - 1), "newValue": str(level)}
         )
-    return Event(
-        hazard_id=crossing.hazard.id,
-        type=EventType.ESCALATED if level else EventType.SLA_WARNING,
-        at=now,
-        received_at=now,
-        changes=changes,
-    )
+    return {
+        "id": uuid4(),
+        "hazard_id": crossing.hazard.id,
+        "type": str(EventType.ESCALATED if level else EventType.SLA_WARNING),
+        "at": now,
+        "received_at": now,
+        "changes": encode_json(changes),
+    }
 
 
 def notify_crossings(crossings: Sequence[Crossing], directory: RecipientDirectory) -> None:
@@ -120,12 +124,19 @@ def notify_crossings(crossings: Sequence[Crossing], directory: RecipientDirector
         ]
         grants |= {(hazard.id, user_id) for user_id in recipients.escalated_to_ids}
 
-    grant_model = Hazard.escalated_to.through
-    grant_model.objects.bulk_create(
-        [grant_model(hazard_id=hazard_id, user_id=user_id) for hazard_id, user_id in grants],
-        ignore_conflicts=True,
-    )
     create_notifications(drafts)
+    grant_access(grants)
+
+
+def grant_access(grants: set[tuple[UUID, UUID]]) -> None:
+    """Let each (hazard id, user id) pair's user open that hazard, whatever their plants."""
+    grant_model = Hazard.escalated_to.through
+    existing = grant_model.objects.filter(hazard_id__in={hazard_id for hazard_id, _ in grants})
+    new_grants = grants - set(existing.values_list("hazard_id", "user_id"))
+    copy_rows(
+        grant_model,
+        [{"hazard_id": hazard_id, "user_id": user_id} for hazard_id, user_id in new_grants],
+    )
     broadcast_change(user_ids={user_id for _, user_id in grants})
 
 

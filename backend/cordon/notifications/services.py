@@ -1,9 +1,10 @@
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
 from django.utils import timezone
 
+from cordon.common.bulk import copy_rows, encode_json
 from cordon.notifications.models import Notification
 from cordon.notifications.publisher import publish_on_commit
 from cordon.notifications.push.gateway import get_push_gateway
@@ -17,7 +18,7 @@ class NotificationDraft:
     hazard_id: UUID
     type: str
     # refNo, zoneName, risk and category; where they apply, actorName, timer and responderName.
-    params: Mapping[str, str]
+    params: dict[str, str]
     # An urgent notification is also emailed.
     is_urgent: bool = False
 
@@ -29,19 +30,21 @@ def create_notifications(drafts: Sequence[NotificationDraft]) -> None:
     now = timezone.now()
     user_ids = {draft.user_id for draft in drafts}
     push_user_ids = get_push_gateway().filter_reachable_user_ids(user_ids)
-    Notification.objects.bulk_create(
-        Notification(
-            user_id=draft.user_id,
-            hazard_id=draft.hazard_id,
-            type=draft.type,
-            params=draft.params,
-            is_urgent=draft.is_urgent,
-            created_at=now,
-            push_due_at=now if draft.user_id in push_user_ids else None,
-            email_due_at=now if draft.is_urgent else None,
-        )
+    rows = [
+        {
+            "user_id": draft.user_id,
+            "hazard_id": draft.hazard_id,
+            "type": str(draft.type),
+            "params": encode_json(draft.params),
+            "is_urgent": draft.is_urgent,
+            "is_read": False,
+            "created_at": now,
+            "push_due_at": now if draft.user_id in push_user_ids else None,
+            "email_due_at": now if draft.is_urgent else None,
+        }
         for draft in drafts
-    )
+    ]
+    copy_rows(Notification, rows)
     if push_user_ids:
         publish_on_commit(task_names=[deliver_pushes.name])
     if any(draft.is_urgent for draft in drafts):
