@@ -15,7 +15,8 @@ def convert_to_camel_case(name: str) -> str:
 
 
 class CamelCaseSerializer(serializers.Serializer[Any]):
-    """Fields are declared, read and validated in snake_case, and named in camelCase in JSON."""
+    # Fields are declared, read and validated in snake_case, and named in camelCase in JSON.
+    # Not a docstring, which every subclass would inherit as its OpenAPI description.
 
     def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
         fields = {}

@@ -20,7 +20,7 @@ def notify_users(
     notification_type: NotificationType,
     user_ids: Iterable[UUID | None],
 ) -> None:
-    active_users = User.objects.filter(id__in=set(user_ids), is_active=True)
+    active_users = User.objects.filter(id__in=[id_ for id_ in user_ids if id_], is_active=True)
     _notify_active_users(
         context, hazard, notification_type, {*active_users.values_list("id", flat=True)}
     )
@@ -47,7 +47,7 @@ def notify_high_risk(context: ChangeContext, hazard: Hazard) -> None:
     if not recipient_ids:
         recipient_ids = get_admin_ids() - actor_ids
         # An admin of another plant could not open the hazard otherwise.
-        hazard.escalated_to.add(*recipient_ids)
+        hazard.escalated_to.add(*User.objects.filter(id__in=recipient_ids))
     _notify_active_users(context, hazard, NotificationType.HIGH_RISK, recipient_ids)
 
 

@@ -1,0 +1,8 @@
+import pytest
+
+from cordon.hazards.tests.site import Site
+
+
+@pytest.fixture
+def site(db):
+    return Site()
