@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import type { RemoteHazardFilter } from "@/lib/api/types";
+import type { PhotoKind, RemoteHazardFilter } from "@/lib/api/types";
 
 export type TabParamList = {
   Report: undefined;
@@ -17,10 +17,10 @@ export type RootStackParamList = {
   VerifyCode: { email: string };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Scan: undefined;
-  NewReport: { zoneId?: string; qrToken?: string } | undefined;
+  NewReport: { zoneId?: string; qrToken?: string; hazardId?: string } | undefined;
   HazardDetail: { hazardId: string };
   ActionForm: { hazardId: string };
-  PhotoViewer: { photoIds: string[]; index: number };
+  PhotoViewer: { photoIds: string[]; index: number; photoKinds?: PhotoKind[] };
   HazardList: { title: string; filter: RemoteHazardFilter };
   Sync: undefined;
   Passkeys: undefined;

@@ -5,5 +5,4 @@ export interface BackgroundTaskService {
    */
   defineTask(task: () => Promise<void>): void;
   register(): Promise<void>;
-  unregister(): Promise<void>;
 }

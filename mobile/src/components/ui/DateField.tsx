@@ -5,7 +5,7 @@ import { useState, type ReactElement } from "react";
 
 import { useFormat } from "@/hooks/use-format";
 import { useServices } from "@/hooks/use-services";
-import { colors } from "@/theme";
+import { colors, sizes } from "@/theme";
 
 import { fieldStyles } from "./field-styles";
 import { FieldFrame, type FieldFrameProps } from "./FieldFrame";
@@ -52,7 +52,7 @@ export function DateField({
         ]}
         testID={testID}
       >
-        <Calendar color={colors.primary700} />
+        <Calendar size={sizes.icon} color={colors.primary700} />
         <ThemedText style={fieldStyles.value}>{formatDate(value)}</ThemedText>
       </Touchable>
       {isOpen ? (

@@ -41,7 +41,9 @@ export function FormField({
           Boolean(error) && fieldStyles.invalid,
         ]}
       >
-        {Icon ? <Icon color={inverse ? colors.primary300 : colors.textMuted} /> : null}
+        {Icon ? (
+          <Icon size={sizes.icon} color={inverse ? colors.primary300 : colors.textMuted} />
+        ) : null}
         <BaseTextInput
           aria-label={label}
           placeholderTextColor={inverse ? colors.textInverseSecondary : colors.textMuted}

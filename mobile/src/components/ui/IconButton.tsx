@@ -45,7 +45,7 @@ export function IconButton({
       style={[styles.square, disabled && styles.disabled]}
     >
       <View style={[styles.square, styles[variant]]}>
-        <Icon color={ICON_COLORS[variant]} />
+        <Icon size={sizes.icon} color={ICON_COLORS[variant]} />
       </View>
       {badgeCount > 0 ? (
         <View style={styles.badge}>

@@ -48,7 +48,7 @@ export function InlineBanner({
 
   return (
     <View style={[styles.banner, { backgroundColor: fill }]} testID={testID}>
-      <Icon color={text} />
+      <Icon size={sizes.icon} color={text} />
       <View style={styles.content}>
         <View accessible role={variant === "danger" ? "alert" : undefined} aria-live="polite">
           {title ? (

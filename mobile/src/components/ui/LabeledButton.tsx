@@ -69,7 +69,7 @@ export function LabeledButton({
       style={[styles.button, styles[size], styles[variant], disabled && styles.disabled, style]}
     >
       {loading ? <ActivityIndicator aria-hidden color={iconColor} /> : null}
-      {Icon && !loading ? <Icon color={iconColor} /> : null}
+      {Icon && !loading ? <Icon size={sizes.icon} color={iconColor} /> : null}
       <ThemedText
         variant={size === "large" ? "button" : "control"}
         color={textColor}
@@ -78,7 +78,7 @@ export function LabeledButton({
       >
         {label}
       </ThemedText>
-      {TrailingIcon && !loading ? <TrailingIcon color={iconColor} /> : null}
+      {TrailingIcon && !loading ? <TrailingIcon size={sizes.icon} color={iconColor} /> : null}
     </Touchable>
   );
 }

@@ -32,7 +32,7 @@ export function SearchField({
 
   return (
     <View style={[fieldStyles.box, styles.box, isFocused && fieldStyles.focused, style]}>
-      <Search color={colors.textMuted} />
+      <Search size={sizes.icon} color={colors.textMuted} />
       <BaseTextInput
         role="searchbox"
         aria-label={placeholder}

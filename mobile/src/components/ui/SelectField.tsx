@@ -4,7 +4,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 
-import { colors, inputTextStyle } from "@/theme";
+import { colors, inputTextStyle, sizes } from "@/theme";
 
 import { fieldStyles } from "./field-styles";
 import { FieldFrame, type FieldFrameProps } from "./FieldFrame";
@@ -65,7 +65,7 @@ export function SelectField<Value extends string>({
       >
         {displayedText}
       </ThemedText>
-      <ChevronDown color={colors.textMuted} />
+      <ChevronDown size={sizes.icon} color={colors.textMuted} />
     </View>
   );
 

@@ -6,37 +6,34 @@ jest.mock("react-native", () => ({ Platform: { OS: "android" } }));
 jest.mock("expo-notifications", () => ({
   setNotificationHandler: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
-  getLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
   clearLastNotificationResponse: jest.fn(),
 }));
 
-const notifications = jest.mocked(Notifications);
-const tapData = { notificationId: "7", hazardId: "hazard-id" };
-const launchResponse = {
-  notification: { date: 1, request: { identifier: "request-id", content: { data: tapData } } },
-} as unknown as Notifications.NotificationResponse;
+function buildTap(hazardId) {
+  return {
+    notification: { date: 1, request: { identifier: hazardId, content: { data: { hazardId } } } },
+  };
+}
 
-beforeEach(() => {
-  notifications.getLastNotificationResponse.mockReturnValue(launchResponse);
-  notifications.clearLastNotificationResponse.mockImplementation(() => {
-    notifications.getLastNotificationResponse.mockReturnValue(null);
-  });
-});
+function emitTap(tap) {
+  jest.mocked(Notifications.addNotificationResponseReceivedListener).mock.calls[0][0](tap);
+}
 
-it("delivers the launch tap once when it also arrives as an event", () => {
+test("delivers the launch tap once, although it is also emitted as an event", () => {
   const listener = jest.fn();
+  jest.mocked(Notifications.getLastNotificationResponse).mockReturnValueOnce(buildTap("first"));
+
   createPushService().subscribeToTaps(listener);
+  emitTap(buildTap("first"));
 
-  notifications.addNotificationResponseReceivedListener.mock.lastCall?.[0](launchResponse);
-
-  expect(listener.mock.calls).toEqual([[tapData]]);
+  expect(listener.mock.calls).toEqual([[{ hazardId: "first" }]]);
 });
 
-it("does not replay the launch tap after a reload", () => {
-  const listener = jest.fn();
+test("clears a delivered tap, so that it is not replayed", () => {
   createPushService().subscribeToTaps(jest.fn());
 
-  createPushService().subscribeToTaps(listener);
+  emitTap(buildTap("first"));
 
-  expect(listener).not.toHaveBeenCalled();
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
 });

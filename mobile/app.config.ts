@@ -1,0 +1,3 @@
+import { createAppConfig } from "./create-app-config.js";
+
+export default createAppConfig({ assetDirectory: "./assets", allowCleartext: false });
