@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { unwrapResponse } from "@/lib/api/client";
@@ -67,37 +67,45 @@ export function useMarkRead() {
   );
 }
 
-export function useNotificationFeed() {
-  const { isOnline } = useSyncStatus();
-  const refresh = useRefreshNotifications();
-  const firstPage = useFirstPage();
+/** Loads nothing until the first `loadMore`. */
+function useAllPages() {
   const fetchPage = useFetchPage();
-  const marks = useReadMarks();
-  const [isPaging, setIsPaging] = useState(false);
+  const [requestedCount, setRequestedCount] = useState(0);
 
   // It starts at the first page again, so that a refetch leaves no gap between pages.
-  const pages = useInfiniteQuery({
+  const { data, isFetching, isError, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: queryKeys.notificationPages(),
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    enabled: isPaging,
+    enabled: requestedCount > 0,
   });
-  const loadedPages = isPaging ? pages.data?.pages : undefined;
-  const hasMore = Boolean((loadedPages?.at(-1) ?? firstPage.data)?.nextCursor);
+  const loadedCount = data?.pages.length ?? 1;
+
+  // The request is state, so a refresh that interrupts it does not lose it.
+  const isPageDue = hasNextPage && !isFetching && !isError && loadedCount < requestedCount;
+  useEffect(() => {
+    if (isPageDue) void fetchNextPage();
+  }, [isPageDue, loadedCount, fetchNextPage]);
+
+  return {
+    pages: requestedCount > 0 ? data?.pages : undefined,
+    hasError: isError && !isFetching,
+    loadMore: () => setRequestedCount(loadedCount + 1),
+  };
+}
+
+export function useNotificationFeed() {
+  const { isOnline } = useSyncStatus();
+  const firstPage = useFirstPage();
+  const { pages, hasError, loadMore } = useAllPages();
+  const marks = useReadMarks();
+  const refresh = useRefreshNotifications();
 
   const notifications = useMemo(() => {
-    const items =
-      loadedPages?.flatMap((page) => page.notifications) ?? firstPage.data?.notifications;
+    const items = pages?.flatMap((page) => page.notifications) ?? firstPage.data?.notifications;
     return items && applyReadMarks(items, marks);
-  }, [loadedPages, firstPage.data, marks]);
-
-  async function loadMore(): Promise<void> {
-    if (!hasMore || pages.isFetching) return;
-    setIsPaging(true);
-    if (!pages.data && (await pages.fetchNextPage()).isError) return;
-    await pages.fetchNextPage();
-  }
+  }, [pages, firstPage.data, marks]);
 
   return {
     notifications,
@@ -105,8 +113,8 @@ export function useNotificationFeed() {
     isOffline: firstPage.isOffline || !isOnline,
     error: firstPage.error,
     refresh,
-    hasMore,
-    hasPagingError: pages.isError && !pages.isFetching,
+    hasMore: Boolean((pages?.at(-1) ?? firstPage.data)?.nextCursor),
+    hasPagingError: hasError,
     loadMore,
   };
 }

@@ -71,7 +71,7 @@ export function NotificationList({ feed, onOpen, onOpenReport }: NotificationLis
       <InlineBanner
         variant="neutral"
         message={t("older.failed")}
-        action={{ label: t("older.retry"), onPress: () => void feed.loadMore() }}
+        action={{ label: t("older.retry"), onPress: () => void feed.refresh() }}
       />
     );
   }
@@ -87,7 +87,7 @@ export function NotificationList({ feed, onOpen, onOpenReport }: NotificationLis
       contentContainerStyle={styles.content}
       refreshing={isRefreshing}
       onRefresh={() => void refreshFeed()}
-      onEndReached={() => void feed.loadMore()}
+      onEndReached={feed.hasMore ? feed.loadMore : undefined}
       ListHeaderComponent={
         <View style={styles.banners}>
           <PushDeniedHint />

@@ -1,6 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import ChevronUp from "lucide-react-native/icons/chevron-up";
-import ChevronsUp from "lucide-react-native/icons/chevrons-up";
+import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleX from "lucide-react-native/icons/circle-x";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
@@ -11,6 +10,7 @@ import Flag from "lucide-react-native/icons/flag";
 import HardHat from "lucide-react-native/icons/hard-hat";
 import HeartHandshake from "lucide-react-native/icons/heart-handshake";
 import MessageSquare from "lucide-react-native/icons/message-square";
+import OctagonAlert from "lucide-react-native/icons/octagon-alert";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Siren from "lucide-react-native/icons/siren";
 import Undo2 from "lucide-react-native/icons/undo-2";
@@ -40,6 +40,6 @@ export const NOTIFICATION_APPEARANCE: Record<
   confirmed_closed: { icon: HeartHandshake, variant: "success" },
   validation_needed: { icon: ClipboardList, variant: "warning" },
   sla_warning: { icon: Clock, variant: "warning" },
-  escalated_level_1: { icon: ChevronUp, variant: "danger" },
-  escalated_level_2: { icon: ChevronsUp, variant: "danger" },
+  escalated_level_1: { icon: AlarmClock, variant: "danger" },
+  escalated_level_2: { icon: OctagonAlert, variant: "danger" },
 };

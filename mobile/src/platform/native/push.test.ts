@@ -6,34 +6,37 @@ jest.mock("react-native", () => ({ Platform: { OS: "android" } }));
 jest.mock("expo-notifications", () => ({
   setNotificationHandler: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
-  getLastNotificationResponse: jest.fn(() => null),
+  getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
 }));
 
-function buildTap(hazardId) {
-  return {
-    notification: { date: 1, request: { identifier: hazardId, content: { data: { hazardId } } } },
-  };
-}
+const notifications = jest.mocked(Notifications);
+const tapData = { notificationId: "7", hazardId: "hazard-id" };
+const launchResponse = {
+  notification: { date: 1, request: { identifier: "request-id", content: { data: tapData } } },
+} as unknown as Notifications.NotificationResponse;
 
-function emitTap(tap) {
-  jest.mocked(Notifications.addNotificationResponseReceivedListener).mock.calls[0][0](tap);
-}
-
-test("delivers the launch tap once, although it is also emitted as an event", () => {
-  const listener = jest.fn();
-  jest.mocked(Notifications.getLastNotificationResponse).mockReturnValueOnce(buildTap("first"));
-
-  createPushService().subscribeToTaps(listener);
-  emitTap(buildTap("first"));
-
-  expect(listener.mock.calls).toEqual([[{ hazardId: "first" }]]);
+beforeEach(() => {
+  notifications.getLastNotificationResponse.mockReturnValue(launchResponse);
+  notifications.clearLastNotificationResponse.mockImplementation(() => {
+    notifications.getLastNotificationResponse.mockReturnValue(null);
+  });
 });
 
-test("clears a delivered tap, so that it is not replayed", () => {
+it("delivers the launch tap once when it also arrives as an event", () => {
+  const listener = jest.fn();
+  createPushService().subscribeToTaps(listener);
+
+  notifications.addNotificationResponseReceivedListener.mock.lastCall?.[0](launchResponse);
+
+  expect(listener.mock.calls).toEqual([[tapData]]);
+});
+
+it("does not replay the launch tap after a reload", () => {
+  const listener = jest.fn();
   createPushService().subscribeToTaps(jest.fn());
 
-  emitTap(buildTap("first"));
+  createPushService().subscribeToTaps(listener);
 
-  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+  expect(listener).not.toHaveBeenCalled();
 });
