@@ -10,7 +10,7 @@ from cordon.common.bulk import copy_rows, encode_json
 from cordon.escalations.models import SlaJobStatus
 from cordon.escalations.recipients import RecipientDirectory
 from cordon.escalations.thresholds import LEVEL_BY_STAGE, Crossing, advance_timers
-from cordon.hazards.change_counter import mark_hazards_changed
+from cordon.hazards.change_counter import INCREMENT_COUNTER_SQL
 from cordon.hazards.choices import EventType, TimerStage
 from cordon.hazards.models import Event, Hazard
 from cordon.notifications.models import NotificationType
@@ -32,12 +32,15 @@ LOADED_FIELDS = (
     *("ack_stage", "close_stage", "escalation_level", "zone__name", "first_responder__name"),
 )
 
-# bulk_update builds a CASE branch for each row and field, which is slower than the rest of the job.
-SAVE_TIMERS_SQL = """
+# Not bulk_update and mark_hazards_changed: the first builds a CASE branch per row and field, and
+# a second UPDATE of a row in one transaction repeats its index writes and foreign key checks.
+SAVE_TIMERS_SQL = f"""
+    WITH counter AS ({INCREMENT_COUNTER_SQL})
     UPDATE hazards_hazard AS hazard
-    SET ack_stage = new.ack_stage, close_stage = new.close_stage,
+    SET change_sequence = counter.value, ack_stage = new.ack_stage, close_stage = new.close_stage,
         escalation_level = new.escalation_level, next_threshold_at = new.next_threshold_at
-    FROM unnest(%s::uuid[], %s::smallint[], %s::smallint[], %s::smallint[], %s::timestamptz[])
+    FROM counter,
+        unnest(%s::uuid[], %s::smallint[], %s::smallint[], %s::smallint[], %s::timestamptz[])
         AS new (id, ack_stage, close_stage, escalation_level, next_threshold_at)
     WHERE hazard.id = new.id
 """
@@ -71,10 +74,9 @@ def process_batch(now: datetime) -> int:
         return 0
 
     crossings = [crossing for hazard in hazards for crossing in advance_timers(hazard, now)]
-    save_timers(hazards)
     copy_rows(Event, [build_event_row(crossing, now) for crossing in crossings])
     notify_crossings(crossings, RecipientDirectory(hazards))
-    mark_hazards_changed([hazard.id for hazard in hazards])
+    save_timers(hazards)
     broadcast_change(
         plant_ids={hazard.plant_id for hazard in hazards},
         user_ids={id_ for hazard in hazards for id_ in (hazard.reporter_id, hazard.assignee_id)},
@@ -83,6 +85,7 @@ def process_batch(now: datetime) -> int:
 
 
 def save_timers(hazards: Sequence[Hazard]) -> None:
+    """It takes the change counter, so it is the transaction's last statement."""
     columns = [[getattr(hazard, name) for hazard in hazards] for name in SAVED_FIELDS]
     with connection.cursor() as cursor:
         cursor.execute(SAVE_TIMERS_SQL, columns)
