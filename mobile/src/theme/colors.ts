@@ -36,6 +36,7 @@ export const colors = {
   warningInverse: "#FCD34D",
   successInverse: "#6EE7B7",
   dangerInverse: "#FDA29B",
+  viewfinderTint: "rgba(13,7,38,0.16)",
   photoOverlay: "rgba(22,15,46,0.72)",
   glow: "#8B2FE0",
 } as const;

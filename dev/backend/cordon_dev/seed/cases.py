@@ -37,6 +37,7 @@ RECENT_CASES = (
         "Loading dock",
         timedelta(minutes=35),
         Status.REPORTED,
+        reporter_login="tomas.novak",
         has_first_response=True,
         confirmation_count=2,
     ),
@@ -48,13 +49,16 @@ RECENT_CASES = (
         reporter_login="reporter",
     ),
     Case(scenarios.OPEN_BOARD, "Boiler room", timedelta(hours=2, minutes=35), Status.ASSIGNED),
-    Case(scenarios.TRAILING_CABLE, "Workshop", timedelta(hours=7), Status.REPORTED, 1),
+    Case(
+        scenarios.TRAILING_CABLE, "Workshop", timedelta(hours=7), Status.REPORTED, 1, "joy.mensah"
+    ),
     Case(
         scenarios.FORKLIFT,
         "Loading dock",
         timedelta(hours=9),
         Status.ASSIGNED,
         2,
+        "ravi.kumar",
         confirmation_count=1,
     ),
     Case(

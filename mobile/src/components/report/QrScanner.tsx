@@ -69,6 +69,7 @@ export function QrScanner({ onZoneScanned, onCameraError }: QrScannerProps) {
         onBarcodeScanned={(result) => void checkCode(result)}
         onMountError={onCameraError}
       />
+      <ScanFrame />
       <View style={styles.overlay}>
         {phase === "unknown" ? (
           <InlineBanner
@@ -84,7 +85,6 @@ export function QrScanner({ onZoneScanned, onCameraError }: QrScannerProps) {
             </ThemedText>
           </View>
         )}
-        <ScanFrame />
         <View style={styles.torch}>
           <IconButton
             variant="inverse"
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     backgroundColor: colors.textPrimary,
   },
-  overlay: { flex: 1, gap: spacing.md, padding: spacing.gutter },
+  overlay: { flex: 1, justifyContent: "space-between", padding: spacing.gutter },
   hint: {
     alignSelf: "center",
     paddingHorizontal: spacing.lg,

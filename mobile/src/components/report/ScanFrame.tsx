@@ -9,7 +9,7 @@ const CORNERS_PATH =
 /** The corner marks that show where to aim the camera. */
 export function ScanFrame() {
   return (
-    <View aria-hidden style={styles.area}>
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.area]}>
       <View style={styles.frame}>
         <Svg width="100%" height="100%" viewBox="0 0 100 100" fill="none">
           <Path d={CORNERS_PATH} stroke={colors.backdrop} strokeWidth={3.2} strokeLinecap="round" />
@@ -26,6 +26,6 @@ export function ScanFrame() {
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, alignItems: "center", justifyContent: "center" },
+  area: { alignItems: "center", justifyContent: "center", backgroundColor: colors.viewfinderTint },
   frame: { flexShrink: 1, width: 250, height: 250 },
 });

@@ -24,6 +24,7 @@ export function ResolutionButtons({ entry, hazard }: ResolutionButtonsProps) {
   const isReport = entry.type === "create_hazard";
   const resolutions = getResolutions(entry, hazard, user);
   const keepingResolutions = resolutions.filter((resolution) => resolution !== "discard");
+  const isCorrectable = isReport && !resolutions.includes("resend_with_current_time");
 
   async function confirmLoss(resolution: Resolution): Promise<boolean> {
     if (resolution === "discard") {
@@ -58,24 +59,23 @@ export function ResolutionButtons({ entry, hazard }: ResolutionButtonsProps) {
 
   return (
     <>
+      {isCorrectable ? (
+        <LabeledButton
+          size="medium"
+          label={t("resolutions.correct")}
+          onPress={() => navigation.navigate("NewReport", { hazardId: entry.hazardId })}
+        />
+      ) : null}
       {keepingResolutions.map((resolution, index) => (
         <LabeledButton
           key={resolution}
           size="medium"
-          variant={index === 0 ? "primary" : "secondary"}
+          variant={index === 0 && !isCorrectable ? "primary" : "secondary"}
           label={t(`resolutions.${resolution}`)}
           disabled={resolveChange.isPending}
           onPress={() => void applyResolution(resolution)}
         />
       ))}
-      {isReport ? (
-        <LabeledButton
-          size="medium"
-          variant={keepingResolutions.length === 0 ? "primary" : "secondary"}
-          label={t("resolutions.correct")}
-          onPress={() => navigation.navigate("NewReport", { hazardId: entry.hazardId })}
-        />
-      ) : null}
       <LabeledButton
         size="medium"
         variant="dangerText"

@@ -64,19 +64,20 @@ export function MarkupCanvas({ ref, uri, tool, marks, onMarksChange }: MarkupCan
           style={StyleSheet.absoluteFill}
           onLoad={({ source }) => setImageSize((current) => current ?? source)}
         />
-        <Svg
-          width={size.width}
-          height={size.height}
-          viewBox={`0 0 ${MARKUP_WIDTH} ${size.height * scale}`}
-          style={styles.marks}
-        >
-          {marks.map(buildMarkPath).map((path, index) => (
-            <G key={index} fill="none" strokeLinecap="round" strokeLinejoin="round">
-              <Path d={path} stroke={colors.textInverse} strokeWidth={OUTLINE_WIDTH} />
-              <Path d={path} stroke={colors.dangerSolid} strokeWidth={STROKE_WIDTH} />
-            </G>
-          ))}
-        </Svg>
+        <View style={StyleSheet.absoluteFill}>
+          <Svg
+            width={size.width}
+            height={size.height}
+            viewBox={`0 0 ${MARKUP_WIDTH} ${size.height * scale}`}
+          >
+            {marks.map(buildMarkPath).map((path, index) => (
+              <G key={index} fill="none" strokeLinecap="round" strokeLinejoin="round">
+                <Path d={path} stroke={colors.textInverse} strokeWidth={OUTLINE_WIDTH} />
+                <Path d={path} stroke={colors.dangerSolid} strokeWidth={STROKE_WIDTH} />
+              </G>
+            ))}
+          </Svg>
+        </View>
         {/* A childless view on top: locationX and locationY are relative to the touched view. */}
         <View
           accessible
@@ -95,5 +96,4 @@ export function MarkupCanvas({ ref, uri, tool, marks, onMarksChange }: MarkupCan
 
 const styles = StyleSheet.create({
   bounds: { flex: 1, alignItems: "center", justifyContent: "center" },
-  marks: { zIndex: 0 },
 });

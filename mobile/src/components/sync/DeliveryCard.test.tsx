@@ -1,0 +1,51 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
+
+import type { HazardEvent } from "@/lib/api/types";
+import type { LocalHazard } from "@/lib/hazards/types";
+import { buildLocalHazard } from "@/testing/factories";
+import { renderScreen } from "@/testing/render-screen";
+
+import { DeliveryCard } from "./DeliveryCard";
+
+function renderCard(overrides: Partial<LocalHazard>) {
+  const hazard = buildLocalHazard(overrides);
+  return renderScreen(() => <DeliveryCard hazard={hazard} />);
+}
+
+function buildEvent(type: HazardEvent["type"], actorId: string | null): HazardEvent {
+  const at = new Date().toISOString();
+  return { id: "1", type, actorId, actorName: null, note: null, at, receivedAt: at, changes: [] };
+}
+
+test.each([
+  ["Call Luis Ortega", "tel:+15550101"],
+  ["Call Site emergency line", "tel:+15550100"],
+])("an unsent High report offers %s in one tap", async (name, expectedUrl) => {
+  const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+  await renderCard({ risk: "High", receivedAt: null });
+
+  fireEvent.press(await screen.findByRole("button", { name }));
+
+  expect(openUrl).toHaveBeenCalledWith(expectedUrl);
+});
+
+test("a High report that the server has received shows no warning", async () => {
+  await renderCard({ risk: "High" });
+
+  await screen.findByText("Sent");
+
+  expect(screen.queryByText("Nobody has been alerted yet")).toBeNull();
+});
+
+test("an automatic escalation does not count as Seen", async () => {
+  await renderCard({ events: [buildEvent("escalated", null)] });
+
+  expect(await screen.findByLabelText("Seen: Not yet")).toBeVisible();
+});
+
+test("a first response counts as Seen", async () => {
+  await renderCard({ events: [buildEvent("first_response", "user-assignee")] });
+
+  expect(await screen.findByLabelText(/^Seen: \d/)).toBeVisible();
+});
