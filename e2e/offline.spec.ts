@@ -85,10 +85,7 @@ test("check 11: the second of two devices sees the conflict with its note kept",
     .getByRole("button", { name: /^Return/ })
     .click();
   await getButton(firstDevice, "Validate & Close").click();
-  await firstDevice.page
-    .getByRole("dialog")
-    .getByRole("button", { name: "Validate & Close" })
-    .click();
+  await getButton(firstDevice, "Close Hazard").click();
   await expect.poll(() => getHazard(ehs, hazard.id)).toMatchObject({ status: "Closed" });
   await secondDevice.setOffline(false);
 

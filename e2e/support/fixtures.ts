@@ -17,7 +17,8 @@ const PHONE_OPTIONS: BrowserContextOptions = {
   hasTouch: true,
   locale: "en-GB",
   timezoneId: "UTC",
-  permissions: ["camera"],
+  // A page that Device.restart serves from a route needs the second one to reach localhost.
+  permissions: ["camera", "local-network-access"],
 };
 
 interface TestFixtures {
