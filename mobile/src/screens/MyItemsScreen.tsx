@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { ExportListButton } from "@/components/exports/ExportListButton";
 import { AppliedFilters } from "@/components/my-items/AppliedFilters";
-import { DownloadProgress } from "@/components/my-items/DownloadProgress";
+import { PullProgress } from "@/components/sync/PullProgress";
 import { FilterSheet } from "@/components/my-items/FilterSheet";
 import { ListTabs } from "@/components/my-items/ListTabs";
 import { TabHazardList } from "@/components/my-items/TabHazardList";
@@ -49,6 +49,7 @@ export function MyItemsScreen() {
 
   return (
     <ScreenLayout
+      testID="my-items"
       scrollable={false}
       header={<TabHeader title={t("myItems.title")} trailing={<SyncBadge />} />}
     >
@@ -70,10 +71,10 @@ export function MyItemsScreen() {
             badgeCount={filterCount}
             onPress={() => setFilterSheetOpen(true)}
           />
-          <ExportListButton filter={filter} />
+          <ExportListButton filter={filter} variant="outlined" />
         </View>
         {filterCount > 0 ? <AppliedFilters selection={selection} onChange={setSelection} /> : null}
-        <DownloadProgress />
+        <PullProgress />
       </View>
       <TabHazardList
         key={tab}

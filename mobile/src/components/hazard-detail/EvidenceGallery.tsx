@@ -8,10 +8,11 @@ import { EvidencePhoto } from "./EvidencePhoto";
 import { EvidenceThumbnails } from "./EvidenceThumbnails";
 
 export function EvidenceGallery({ hazard }: { hazard: LocalHazard }) {
+  const featuredPhotos = getFeaturedEvidence(hazard);
   return (
     <View style={styles.gallery}>
-      <View style={styles.featured}>
-        {getFeaturedEvidence(hazard).map((photo) => (
+      <View style={[styles.featured, featuredPhotos.length > 1 && styles.pair]}>
+        {featuredPhotos.map((photo) => (
           <EvidencePhoto
             key={photo.id}
             hazard={hazard}
@@ -28,6 +29,7 @@ export function EvidenceGallery({ hazard }: { hazard: LocalHazard }) {
 
 const styles = StyleSheet.create({
   gallery: { gap: spacing.sm },
-  featured: { flexDirection: "row", gap: spacing.sm, width: "100%", aspectRatio: 1.95 },
+  featured: { flexDirection: "row", gap: spacing.sm, width: "100%", aspectRatio: 1.7 },
+  pair: { aspectRatio: 2 },
   photo: { flex: 1 },
 });

@@ -65,7 +65,7 @@ function TimerColumn({
       <ThemedText variant="metadata" color="textMuted" tabular style={styles.label}>
         {label}
       </ThemedText>
-      <ThemedText variant="rowTitle" color={STATE_COLORS[timer.state].text} tabular>
+      <ThemedText variant="control" color={STATE_COLORS[timer.state].text} tabular>
         {describeProgress()}
       </ThemedText>
       <ProgressBar
@@ -93,7 +93,7 @@ export function TimersCard({ hazard }: { hazard: LocalHazard }) {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: "row", gap: spacing.lg },
+  columns: { flexDirection: "row", gap: spacing.md },
   column: { flex: 1, gap: spacing.xs },
   // Keeps the two bars level when only one label wraps.
   label: { flexGrow: 1 },

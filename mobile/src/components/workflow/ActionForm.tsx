@@ -1,10 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { ReturnReasonBanner } from "@/components/hazard-detail/ReturnReasonBanner";
+import { IconText } from "@/components/hazards/IconText";
 import {
   InlineBanner,
   LabeledButton,
@@ -81,6 +83,10 @@ export function ActionForm({ hazard, today, draft, storeDraft }: ActionFormProps
       header={<ScreenHeader title={t("actionForm.title")} dismissIcon="close" />}
       footer={
         <>
+          {/* The field with the error may be scrolled out of view. */}
+          {Object.keys(formState.errors).length > 0 ? (
+            <IconText icon={CircleAlert} variant="danger" text={t("actionForm.incomplete")} />
+          ) : null}
           {isAllowed ? null : (
             <InlineBanner variant="warning" message={t("actionForm.notAllowed")} />
           )}
