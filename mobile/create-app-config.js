@@ -43,6 +43,8 @@ function createAppConfig({ assetDirectory, allowCleartext }) {
       associatedDomains: linkHost
         ? [`applinks:${linkHost}`, `webcredentials:${linkHost}`]
         : undefined,
+      // Lets a High-risk alert through a Focus mode.
+      entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: allowCleartext },

@@ -22,15 +22,6 @@ async function deleteFile(path: string): Promise<void> {
   objectUrlsByPath.delete(path);
 }
 
-/** Returns the paths of all files below `directoryPath`, relative to it. */
-async function listDescendants(directoryPath: string): Promise<string[]> {
-  const cache = await caches.open(CACHE_NAME);
-  const prefix = `${ROOT_URL}${directoryPath}/`;
-  return (await cache.keys())
-    .filter(({ url }) => url.startsWith(prefix))
-    .map(({ url }) => url.slice(prefix.length));
-}
-
 export const files: FileStore = {
   importFile: async (sourceUri, path) => writeBlob(path, await readBlob(sourceUri)),
   writeBytes: (path, bytes) => writeBlob(path, new Blob([bytes])),
@@ -44,15 +35,6 @@ export const files: FileStore = {
     const objectUrl = objectUrlsByPath.get(path) ?? URL.createObjectURL(await response.blob());
     objectUrlsByPath.set(path, objectUrl);
     return objectUrl;
-  },
-
-  async listFileNames(directoryPath) {
-    return (await listDescendants(directoryPath)).filter((path) => !path.includes("/"));
-  },
-
-  async deleteDirectory(directoryPath) {
-    const paths = await listDescendants(directoryPath);
-    await Promise.all(paths.map((path) => deleteFile(`${directoryPath}/${path}`)));
   },
 
   async upload({ uri, mimeType, url, headers, fields, signal }) {

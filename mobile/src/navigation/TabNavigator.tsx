@@ -27,23 +27,25 @@ import { useOpenPendingLink } from "./use-app-links";
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-const TABS: Record<keyof TabParamList, { icon: LucideIcon; testID: string }> = {
-  Report: { icon: ScanLine, testID: "tab-report" },
-  MyItems: { icon: ClipboardList, testID: "tab-my-items" },
-  Dashboard: { icon: ChartColumn, testID: "tab-dashboard" },
-  Notifications: { icon: Bell, testID: "tab-notifications" },
-  Profile: { icon: UserRound, testID: "tab-profile" },
+// `flex` follows the length of the label, so that all five fit at 320 points.
+const TABS: Record<keyof TabParamList, { icon: LucideIcon; flex: number; testID: string }> = {
+  Report: { icon: ScanLine, flex: 1, testID: "tab-report" },
+  MyItems: { icon: ClipboardList, flex: 1.05, testID: "tab-my-items" },
+  Dashboard: { icon: ChartColumn, flex: 1.15, testID: "tab-dashboard" },
+  Notifications: { icon: Bell, flex: 1.3, testID: "tab-notifications" },
+  Profile: { icon: UserRound, flex: 0.95, testID: "tab-profile" },
 };
 
 const TAB_BAR_HEIGHT = 60;
 const MAX_BADGE_COUNT = 99;
 
 function buildTabOptions(name: keyof TabParamList, label: string): BottomTabNavigationOptions {
-  const { icon: Icon, testID } = TABS[name];
+  const { icon: Icon, flex, testID } = TABS[name];
   return {
     title: label,
     tabBarAccessibilityLabel: label,
     tabBarButtonTestID: testID,
+    tabBarItemStyle: { flex },
     tabBarIcon: ({ color }) => (
       <Icon size={sizes.iconLarge} strokeWidth={sizes.iconStroke} color={color} />
     ),
@@ -100,8 +102,14 @@ export function TabNavigator(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingTop: 2, borderTopWidth: 1, elevation: 0 },
+  bar: { paddingTop: 2, borderTopWidth: 1, elevation: 0, overflow: "hidden" },
   // Wider than the button, so that "Notifications" is not truncated at 320 points.
   label: { width: 84, maxWidth: 84, letterSpacing: -0.3 },
-  badge: { fontSize: textStyles.badge.fontSize, fontWeight: textStyles.badge.fontWeight },
+  badge: {
+    top: -4,
+    start: 17,
+    end: "auto",
+    fontSize: textStyles.badge.fontSize,
+    fontWeight: textStyles.badge.fontWeight,
+  },
 });

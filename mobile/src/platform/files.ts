@@ -22,9 +22,7 @@ export interface FileStore {
   writeBytes(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   /** Resolves to a URI that is valid until the app exits, or to null when the file is absent. */
   getUri(path: string): Promise<string | null>;
-  listFileNames(directoryPath: string): Promise<string[]>;
   deleteFile(path: string): Promise<void>;
-  deleteDirectory(directoryPath: string): Promise<void>;
   /** Resolves for every HTTP status. Rejects on a network failure or an abort. */
   upload(request: UploadRequest): Promise<UploadResponse>;
 }

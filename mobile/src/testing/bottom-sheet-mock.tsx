@@ -1,5 +1,6 @@
 import { Portal, PortalProvider } from "@gorhom/portal";
 import { useImperativeHandle, type ReactElement, type ReactNode, type Ref } from "react";
+import { View } from "react-native";
 
 export {
   ScrollView as BottomSheetScrollView,
@@ -20,5 +21,9 @@ interface BottomSheetModalProps {
 /** Unlike the library's own mock, this keeps the portal, so a sheet sees the same contexts. */
 export function BottomSheetModal({ ref, children }: BottomSheetModalProps): ReactElement {
   useImperativeHandle(ref, () => ({ present: () => {} }));
-  return <Portal>{children}</Portal>;
+  return (
+    <Portal>
+      <View>{children}</View>
+    </Portal>
+  );
 }

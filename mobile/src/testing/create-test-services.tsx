@@ -1,45 +1,15 @@
 import { View } from "react-native";
 
-import type { FileStore } from "@/platform/files";
-import type { KeyValueStore } from "@/platform/key-value-store";
 import type { PushService } from "@/platform/push";
 import type { PlatformServices } from "@/platform/services";
 
 import type { FakeApi } from "./fake-api";
+import {
+  createMemoryFileStore,
+  createMemoryKeyValueStore,
+  createMemorySecureStore,
+} from "./memory-storage";
 import { createTestDatabaseOpener } from "./test-database";
-
-function createKeyValueStore(): KeyValueStore {
-  const values = new Map<string, string>();
-  return {
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => void values.set(key, value),
-    removeItem: async (key) => void values.delete(key),
-    getAllKeys: async () => [...values.keys()],
-    multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
-  };
-}
-
-function createFileStore(): FileStore {
-  const paths = new Set<string>();
-  const listDescendants = (directoryPath: string) =>
-    [...paths].filter((path) => path.startsWith(`${directoryPath}/`));
-  return {
-    importFile: async (_sourceUri, path) => void paths.add(path),
-    writeBytes: async (path) => void paths.add(path),
-    getUri: async (path) => (paths.has(path) ? `file:///documents/${path}` : null),
-    listFileNames: async (directoryPath) =>
-      listDescendants(directoryPath)
-        .map((path) => path.slice(directoryPath.length + 1))
-        .filter((name) => !name.includes("/")),
-    deleteFile: async (path) => void paths.delete(path),
-    deleteDirectory: async (directoryPath) =>
-      listDescendants(directoryPath).forEach((path) => paths.delete(path)),
-    upload: jest.fn(async ({ fields }) => ({
-      status: 200,
-      body: JSON.stringify({ remoteId: fields.id }),
-    })),
-  };
-}
 
 function createPushService(): PushService {
   return {
@@ -55,14 +25,14 @@ function createPushService(): PushService {
 
 /** Storage is in memory. The other methods are Jest mocks that succeed. */
 export function createTestServices(api: FakeApi): PlatformServices {
-  const { getItem, setItem, removeItem } = createKeyValueStore();
+  const files = createMemoryFileStore();
   return {
     apiUrl: "http://cordon.test",
     fetch: api.fetch,
     openDatabase: createTestDatabaseOpener(),
-    keyValueStore: createKeyValueStore(),
-    secureStore: { getItem, setItem, deleteItem: removeItem },
-    files: createFileStore(),
+    keyValueStore: createMemoryKeyValueStore(),
+    secureStore: createMemorySecureStore(),
+    files: { ...files, upload: jest.fn(files.upload) },
     push: createPushService(),
     imagePicker: {
       takePhoto: jest.fn(async () => ({

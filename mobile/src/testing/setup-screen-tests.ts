@@ -1,7 +1,7 @@
 import "react-native-gesture-handler/jestSetup";
 
-import { timeoutManager } from "@tanstack/react-query";
-import { configure } from "@testing-library/react-native";
+import { notifyManager, timeoutManager } from "@tanstack/react-query";
+import { act, configure } from "@testing-library/react-native";
 
 import { i18n } from "@/lib/i18n";
 import { resolveConfirmation } from "@/lib/state/confirm-store";
@@ -48,6 +48,9 @@ timeoutManager.setTimeoutProvider({
   clearTimeout: (timer) => clearTimeout(timer),
   clearInterval: (timer) => clearInterval(timer),
 });
+
+// Query results arrive between a test's steps, and React requires act() around their updates.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 // A socket that never connects.
 Object.assign(globalThis, {

@@ -25,11 +25,12 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useConfirmDiscard } from "@/hooks/use-confirm";
-import { colors, radii, sizes, spacing } from "@/theme";
+import { centeredColumn, colors, radii, spacing } from "@/theme";
 
 import { FooterBar } from "./FooterBar";
 import { IconButton } from "./IconButton";
 import { SheetBackdrop } from "./SheetBackdrop";
+import { SheetBackground } from "./SheetBackground";
 import { useSheetRegistration } from "./SheetProvider";
 import { ThemedText } from "./ThemedText";
 
@@ -129,7 +130,7 @@ export function ModalSheet({
       enableOverDrag={false}
       enablePanDownToClose={!hasUnsavedChanges}
       backdropComponent={renderBackdrop}
-      backgroundComponent={null}
+      backgroundComponent={SheetBackground}
       handleComponent={null}
       onDismiss={() => handlersRef.current?.onClose()}
     >
@@ -176,15 +177,7 @@ export function ModalSheet({
 }
 
 const styles = StyleSheet.create({
-  sheet: {
-    flex: 1,
-    width: "100%",
-    maxWidth: sizes.contentMaxWidth,
-    alignSelf: "center",
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-    backgroundColor: colors.background,
-  },
+  sheet: { ...centeredColumn, flex: 1 },
   handle: {
     alignSelf: "center",
     width: 36,

@@ -1,4 +1,4 @@
-import { Directory, File, Paths, UploadType } from "expo-file-system";
+import { File, Paths, UploadType, type Directory } from "expo-file-system";
 
 import type { FileStore } from "../files";
 
@@ -34,23 +34,10 @@ export const files: FileStore = {
     return file.exists ? file.uri : null;
   },
 
-  async listFileNames(directoryPath) {
-    const directory = new Directory(Paths.document, directoryPath);
-    const entries = directory.exists ? directory.list() : [];
-    return entries.filter((entry) => entry instanceof File).map((file) => file.name);
-  },
-
   async deleteFile(path) {
     const file = new File(Paths.document, path);
     if (file.exists) {
       file.delete();
-    }
-  },
-
-  async deleteDirectory(directoryPath) {
-    const directory = new Directory(Paths.document, directoryPath);
-    if (directory.exists) {
-      directory.delete();
     }
   },
 
