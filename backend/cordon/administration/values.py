@@ -9,14 +9,13 @@ from django.core.validators import validate_email
 
 from cordon.accounts.models import normalize_email
 from cordon.administration.errors import ErrorCode, InvalidValueError
-from cordon.administration.text import collapse_whitespace, compute_keyword_key
+from cordon.administration.text import collapse_whitespace, compute_keyword_key, fold_typography
 from cordon.locations.models import MAX_NAME_LENGTH
 
 MAX_EMAIL_LENGTH = 254
 MAX_PHONE_LENGTH = 32
 MIN_PHONE_DIGIT_COUNT = 3  # Emergency numbers such as 112.
 PHONE_PATTERN = re.compile(r"\(?\+?[0-9 ()./-]+")
-UNICODE_DASHES = re.compile("[\u2010-\u2015\u2212]")
 
 
 def parse_name(text: str) -> str:
@@ -40,7 +39,7 @@ def parse_email(text: str) -> str:
 
 
 def parse_phone(text: str) -> str:
-    phone = UNICODE_DASHES.sub("-", collapse_whitespace(text))
+    phone = fold_typography(text)
     if (
         not PHONE_PATTERN.fullmatch(phone)
         or len(phone) > MAX_PHONE_LENGTH

@@ -29,8 +29,8 @@ PLANT_TYPES_BY_KEY = {
     "foodprocessing": PlantType.PROCESSING.value,
 }
 
-LIST_SEPARATOR = re.compile(r"[;|\r\n]")
-SCIENTIFIC_NOTATION = re.compile(r"[0-9]([.,][0-9]+)?E\+?[0-9]+", re.IGNORECASE)
+LIST_SEPARATORS = (re.compile(r"[;|\r\n]"), re.compile(","))
+SCIENTIFIC_NOTATION = re.compile(r"([0-9](?:[.,][0-9]+)?)E\+?([0-9]{1,3})", re.IGNORECASE)
 # 5550100.0, or 5,550,100 with optional decimals
 FORMATTED_INTEGER = re.compile(r"([0-9]{1,3}(?:,[0-9]{2,3})*,[0-9]{3}|[0-9]+)(?:[.,]0{1,2})?")
 # '0155 and ="0155" are how spreadsheets mark a number as text
@@ -62,7 +62,7 @@ def parse_name_list(
     """Return the values that `text` lists. A separator inside a known name does not split it."""
     compute_key = compute_keyword_key if is_keyword else compute_match_key
     names = [text]
-    for separator in (LIST_SEPARATOR, re.compile(",")):
+    for separator in LIST_SEPARATORS:
         names = [
             part
             for name in names
@@ -77,8 +77,11 @@ def parse_name_list(
 
 def parse_phone_cell(text: str) -> str:
     text = TEXT_MARKER.sub("", text)
-    if SCIENTIFIC_NOTATION.fullmatch(text):
-        raise InvalidValueError(ErrorCode.ROUNDED_PHONE, text)
+    if number := SCIENTIFIC_NOTATION.fullmatch(text):
+        digits, exponent = extract_digits(number[1]), int(number[2])
+        if len(digits) <= exponent:
+            raise InvalidValueError(ErrorCode.ROUNDED_PHONE, text)
+        return parse_phone(digits[: exponent + 1])
     if number := FORMATTED_INTEGER.fullmatch(text):
         return parse_phone(extract_digits(number[1]))
     return parse_phone(text)

@@ -11,7 +11,7 @@ from cordon.administration.imports.plan import ImportPlan
 from cordon.administration.imports.tables import Column, Row, read_table
 from cordon.administration.imports.users import USER_COLUMNS, plan_user_import
 from cordon.administration.models import AuditAction, AuditTargetType
-from cordon.administration.services.audit import RecordChange, compare_snapshots, record_changes
+from cordon.administration.services.audit import RecordChange, compare_snapshots, record_import
 from cordon.administration.services.transactions import lock_administration
 
 
@@ -66,15 +66,14 @@ def import_file(
         )
         if result.changes and not is_preview:
             # The log is written first, because storing may end by taking the sync counter's lock.
-            _record_import(result, file_name=file_name, actor=actor)
+            _record_result(result, file_name=file_name, actor=actor)
             plan.store(actor)
     return result
 
 
-def _record_import(result: ImportResult, *, file_name: str, actor: User | None) -> None:
+def _record_result(result: ImportResult, *, file_name: str, actor: User | None) -> None:
     counts = compare_snapshots(
         {}, {"createdCount": str(result.created_count), "updatedCount": str(result.updated_count)}
     )
     summary = RecordChange(AuditAction.IMPORTED, AuditTargetType.FILE, None, file_name, counts)
-    [import_entry] = record_changes(actor=actor, changes=[summary])
-    record_changes(actor=actor, changes=result.changes, import_entry_id=import_entry.id)
+    record_import(actor=actor, summary=summary, changes=result.changes)

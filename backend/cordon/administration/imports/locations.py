@@ -14,7 +14,8 @@ from cordon.administration.imports.cells import (
 )
 from cordon.administration.imports.plan import ImportPlan
 from cordon.administration.imports.tables import Column, Row
-from cordon.administration.services.audit import BATCH_SIZE, Snapshot
+from cordon.administration.services.audit import Snapshot
+from cordon.administration.services.bulk import insert_rows, update_rows
 from cordon.administration.services.locations import (
     Location,
     add_creator_to_plants,
@@ -35,6 +36,12 @@ TIME_ZONE = Column("Time zone", "Such as Asia/Kolkata. Needed once for each new 
 PHONE = Column("Emergency number", "The plant's emergency number, as text.", ("Emergency phone",))
 ACTIVE = Column("Active", "yes or no, for the last location that the row names.", ("Is active",))
 LOCATION_COLUMNS = (PLANT, AREA, ZONE, TYPE, TIME_ZONE, PHONE, ACTIVE)
+
+UPDATED_FIELD_NAMES: dict[type[Location], list[str]] = {
+    Plant: ["type", "time_zone", "emergency_phone", "is_active"],
+    Area: ["is_active"],
+    Zone: ["is_active"],
+}
 
 
 @dataclass
@@ -158,22 +165,14 @@ def _require_time_zone(imported: ImportedLocation) -> None:
 
 
 def _store_locations(changed: list[ImportedLocation], actor: User | None) -> None:
-    _upsert_locations(Plant, changed, ["type", "time_zone", "emergency_phone", "is_active"])
-    _upsert_locations(Area, changed, ["is_active"])
-    _upsert_locations(Zone, changed, ["is_active"])
-    new_locations = [imported.location for imported in changed if imported.old_snapshot is None]
+    created = [imported.location for imported in changed if imported.old_snapshot is None]
+    updated = [imported.location for imported in changed if imported.old_snapshot is not None]
+    for model, field_names in UPDATED_FIELD_NAMES.items():
+        insert_rows(model, [location for location in created if isinstance(location, model)])
+        update_rows(
+            model, [location for location in updated if isinstance(location, model)], field_names
+        )
     if actor:
-        plants = [location for location in new_locations if isinstance(location, Plant)]
-        add_creator_to_plants(actor, plants)
-
-
-def _upsert_locations(
-    model: type[LocationT], changed: list[ImportedLocation], update_fields: list[str]
-) -> None:
-    model.objects.bulk_create(
-        [imported.location for imported in changed if isinstance(imported.location, model)],
-        batch_size=BATCH_SIZE,
-        update_conflicts=True,
-        unique_fields=["id"],
-        update_fields=update_fields,
-    )
+        add_creator_to_plants(
+            actor, [location for location in created if isinstance(location, Plant)]
+        )

@@ -4,7 +4,7 @@ from collections import defaultdict
 from dataclasses import replace
 from uuid import UUID
 
-from cordon.accounts.models import Role, User
+from cordon.accounts.models import Role, User, normalize_email
 from cordon.administration.errors import ErrorCode, InvalidValueError
 from cordon.administration.imports.cells import (
     merge_phone,
@@ -162,7 +162,7 @@ def _resolve_hods(
     user_ids_by_email = {user.email: user.id for user in users}
 
     def parse_hod(text: str) -> UUID:
-        email = parse_email(text)
+        email = normalize_email(text)
         if email not in user_ids_by_email:
             raise InvalidValueError(ErrorCode.UNKNOWN_HOD, email)
         return user_ids_by_email[email]

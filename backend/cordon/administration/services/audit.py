@@ -5,8 +5,7 @@ from uuid import UUID
 
 from cordon.accounts.models import User
 from cordon.administration.models import AuditAction, AuditEntry, AuditTargetType
-
-BATCH_SIZE = 2_000
+from cordon.administration.services.bulk import insert_rows
 
 AuditField = Literal[
     "name",
@@ -64,20 +63,31 @@ def format_names(names: Iterable[str]) -> str:
     return ", ".join(sorted(names))
 
 
-def record_changes(
-    *, actor: User | None, changes: Iterable[RecordChange], import_entry_id: int | None = None
-) -> list[AuditEntry]:
-    entries = [
-        AuditEntry(
-            actor_id=actor.id if actor else None,
-            action=change.action,
-            target_type=change.target_type,
-            target_id=change.target_id,
-            target_name=change.target_name,
-            changes=change.changes,
-            import_entry_id=import_entry_id,
-        )
+def record_changes(*, actor: User | None, changes: Iterable[RecordChange]) -> None:
+    AuditEntry.objects.bulk_create(
+        _build_entry(change, actor)
         for change in changes
         if change.changes or change.action != AuditAction.UPDATED
-    ]
-    return AuditEntry.objects.bulk_create(entries, batch_size=BATCH_SIZE)
+    )
+
+
+def record_import(
+    *, actor: User | None, summary: RecordChange, changes: list[RecordChange]
+) -> None:
+    import_entry = _build_entry(summary, actor)
+    import_entry.save()
+    insert_rows(AuditEntry, [_build_entry(change, actor, import_entry.id) for change in changes])
+
+
+def _build_entry(
+    change: RecordChange, actor: User | None, import_entry_id: int | None = None
+) -> AuditEntry:
+    return AuditEntry(
+        actor_id=actor.id if actor else None,
+        action=change.action,
+        target_type=change.target_type,
+        target_id=change.target_id,
+        target_name=change.target_name,
+        changes=change.changes,
+        import_entry_id=import_entry_id,
+    )

@@ -11,11 +11,11 @@ from cordon.accounts.services.sessions import revoke_sessions
 from cordon.administration.errors import ErrorCode, RuleViolationError
 from cordon.administration.models import AuditAction, AuditTargetType
 from cordon.administration.services.audit import (
-    BATCH_SIZE,
     RecordChange,
     compare_snapshots,
     record_changes,
 )
+from cordon.administration.services.bulk import insert_rows, update_rows
 from cordon.administration.services.resending import resend_hazards_naming_users
 from cordon.administration.services.transactions import lock_administration
 from cordon.administration.services.user_records import (
@@ -101,29 +101,14 @@ def _save_user(change: UserChange, directory: Directory, actor: User | None) -> 
 
 def store_users(changes: list[UserChange]) -> None:
     """Write validated `changes` in bulk. Call it last: it may take the sync counter's lock."""
-    User.objects.bulk_create(
-        [
-            User(
-                id=user.id,
-                name=user.name,
-                email=user.email,
-                phone=user.phone,
-                roles=user.sorted_roles,
-                hod_id=user.hod_id,
-                is_active=user.is_active,
-            )
-            for _, user in changes
-        ],
-        batch_size=BATCH_SIZE,
-        update_conflicts=True,
-        unique_fields=["id"],
-        # Listing email, a unique column, would lock each row against hazards' foreign key checks.
-        update_fields=["name", "phone", "roles", "hod", "is_active"],
-    )
+    updates = [(old, new) for old, new in changes if old]
+    insert_rows(User, [_build_user(new) for old, new in changes if old is None])
+    # Listing email, a unique column, would lock each row against hazards' foreign key checks.
+    field_names = ["name", "phone", "roles", "hod", "is_active"]
+    update_rows(User, [_build_user(new) for _, new in updates], field_names)
     _replace_links(Plant.members.through, "plant_id", changes, lambda user: user.plant_ids)
     _replace_links(Zone.in_charges.through, "zone_id", changes, lambda user: user.zone_ids)
 
-    updates = [(old, new) for old, new in changes if old]
     revoke_sessions(
         user_ids=[old.id for old, new in updates if old.is_active and not new.is_active]
     )
@@ -135,6 +120,18 @@ def store_users(changes: list[UserChange]) -> None:
     resend_hazards_naming_users([old.id for old, new in updates if old.name != new.name])
 
 
+def _build_user(record: UserRecord) -> User:
+    return User(
+        id=record.id,
+        name=record.name,
+        email=record.email,
+        phone=record.phone,
+        roles=record.sorted_roles,
+        hod_id=record.hod_id,
+        is_active=record.is_active,
+    )
+
+
 def _replace_links(
     link_model: Any,
     column: str,
@@ -143,11 +140,9 @@ def _replace_links(
 ) -> None:
     changed = [(old, new) for old, new in changes if old is None or get_ids(old) != get_ids(new)]
     link_model.objects.filter(user_id__in=[old.id for old, _ in changed if old]).delete()
-    link_model.objects.bulk_create(
-        [
-            link_model(user_id=user.id, **{column: location_id})
-            for _, user in changed
-            for location_id in get_ids(user)
-        ],
-        batch_size=BATCH_SIZE,
-    )
+    links = [
+        link_model(user_id=user.id, **{column: location_id})
+        for _, user in changed
+        for location_id in get_ids(user)
+    ]
+    insert_rows(link_model, links)

@@ -27,6 +27,7 @@ EQUIVALENT_FILES = {
     "separator_hint": "sep=;\n" + CSV.replace(",", ";"),
     "repeated_header_and_row": CSV + CSV,
     "decimal_phone": CSV.replace("5550100123", "5550100123.0"),
+    "exact_exponent_phone": CSV.replace("5550100123", "5.550100123E+09"),
     "text_marked_phone": CSV.replace("5550100123", "'5550100123"),
     "xlsx": build_workbook(Staff=[HEADER, ROW]),
     "xlsx_numeric_phone": build_workbook(Staff=[HEADER, [*ROW[:3], 5550100123.0]]),
@@ -74,6 +75,14 @@ def test_issue_has_row_number_shown_by_spreadsheet():
     result = import_content("users", "Staff\n\nName,Email\n\nAna,not-an-address\n")
 
     assert list_issues(result) == [(5, "Email", "invalid_email")]
+
+
+def test_name_with_sql_and_copy_syntax_is_stored_verbatim():
+    name = r"\N O'Brien \. %s {x}"
+
+    import_content("users", f"Name,Email\n{name},ana@example.test\n")
+
+    assert User.objects.get().name == name
 
 
 def test_unknown_columns_are_reported():

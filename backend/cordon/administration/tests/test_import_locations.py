@@ -43,6 +43,17 @@ def test_second_import_changes_nothing():
     assert (result.changes, result.unchanged_count) == ([], 6)
 
 
+@pytest.mark.parametrize(
+    "spelling", ["Cook\u2019s line \u2013 1", "Cook's line - 1.", "Ｃook's line - 1"]
+)
+def test_typographic_variant_of_name_creates_no_duplicate(spelling):
+    import_content("locations", LOCATIONS_CSV + "Hillcrest,Yard,Cook's line - 1")
+
+    result = import_content("locations", f"{LOCATIONS_CSV}Hillcrest,Yard,{spelling}")
+
+    assert result.changes == []
+
+
 def test_update_keeps_qr_token(zone):
     import_content("locations", "Plant,Area,Zone,Active\nRiverside,Warehouse,Dock,no")
 

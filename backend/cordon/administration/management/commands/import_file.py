@@ -5,7 +5,7 @@ from django.core.management.base import BaseCommand, CommandError, CommandParser
 
 from cordon.administration.errors import MAX_FILE_BYTES, ImportIssue
 from cordon.administration.imports.importer import IMPORT_KINDS, import_file
-from cordon.administration.services.audit import RecordChange
+from cordon.administration.services.audit import FieldChange, RecordChange
 
 
 class Command(BaseCommand):
@@ -50,8 +50,10 @@ def format_issue(issue: ImportIssue) -> str:
 
 
 def format_change(change: RecordChange) -> str:
-    fields = "; ".join(
-        f"{item['field']}: {item['old_value'] + ' -> ' if item['old_value'] else ''}{item['new_value']}"
-        for item in change.changes
-    )
+    fields = "; ".join(map(format_field_change, change.changes))
     return f"{change.action} {change.target_type} {change.target_name} ({fields})"
+
+
+def format_field_change(change: FieldChange) -> str:
+    prefix = f"{change['old_value']} -> " if change["old_value"] else ""
+    return f"{change['field']}: {prefix}{change['new_value']}"
