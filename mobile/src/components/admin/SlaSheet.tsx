@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { showToast } from "@/components/ui";
+import { useAdminForm } from "@/hooks/use-admin-form";
+import { useSaveSlaSetting } from "@/hooks/use-admin-mutations";
+import { slaSettingSchema } from "@/lib/admin/schemas";
+import type { AdminSlaSetting } from "@/lib/admin/types";
+
+import { ControlledField } from "./ControlledField";
+import { FormSheet } from "./FormSheet";
+
+const FIELD_NAMES = ["ackHours", "closeHours", "warnPercent"] as const;
+
+export function SlaSheet({
+  setting,
+  onClose,
+}: {
+  setting: AdminSlaSetting;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation("admin");
+  const saveSetting = useSaveSlaSetting(setting.risk);
+  const { control, sheetProps } = useAdminForm({
+    schema: slaSettingSchema,
+    defaultValues: {
+      ackHours: String(setting.ackHours),
+      closeHours: String(setting.closeHours),
+      warnPercent: String(setting.warnPercent),
+    },
+    save: async (values) => {
+      await saveSetting.mutateAsync(values);
+      showToast(t("saved"));
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet
+      title={t(`sla.risk.${setting.risk}`)}
+      subtitle={t("sla.scope")}
+      onClose={onClose}
+      {...sheetProps}
+    >
+      {FIELD_NAMES.map((name) => (
+        <ControlledField
+          key={name}
+          control={control}
+          name={name}
+          label={t(`fields.${name}`)}
+          hint={t(`sla.${name}Hint`)}
+          inputMode="numeric"
+          selectTextOnFocus
+        />
+      ))}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,55 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm, type DefaultValues, type FieldValues, type Path } from "react-hook-form";
+import type { z } from "zod";
+
+import { ApiError } from "@/lib/api/errors";
+
+import { getErrorCode } from "./use-admin-error-message";
+
+// Only the server checks these formats, and it reports each one as `invalid_input`.
+const FORMAT_CODES_BY_FIELD: Record<string, string> = {
+  email: "email_format",
+  phone: "phone_format",
+  emergencyPhone: "phone_format",
+};
+
+interface AdminFormOptions<Input extends FieldValues, Output> {
+  schema: z.ZodType<Output, Input>;
+  defaultValues: DefaultValues<Input>;
+  save: (values: Output) => Promise<void>;
+}
+
+/** A form that shows the server's refusal beside the field that caused it. */
+export function useAdminForm<Input extends FieldValues, Output>({
+  schema,
+  defaultValues,
+  save,
+}: AdminFormOptions<Input, Output>) {
+  const { control, formState, handleSubmit, setError } = useForm<Input, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues,
+  });
+
+  function showRefusal(error: unknown): void {
+    const code = getErrorCode(error);
+    const refusedFields = error instanceof ApiError ? Object.keys(error.fields ?? {}) : [];
+    const fields = refusedFields.filter((field) => field in defaultValues);
+    for (const field of fields) {
+      const formatCode = code === "invalid_input" ? FORMAT_CODES_BY_FIELD[field] : undefined;
+      setError(field as Path<Input>, { message: formatCode ?? code }, { shouldFocus: true });
+    }
+    if (fields.length === 0) {
+      setError("root", { message: code });
+    }
+  }
+
+  return {
+    control,
+    sheetProps: {
+      hasUnsavedChanges: formState.isDirty,
+      isSaving: formState.isSubmitting,
+      error: formState.errors.root?.message,
+      onSave: () => void handleSubmit((values) => save(values).catch(showRefusal))(),
+    },
+  };
+}
