@@ -6,10 +6,13 @@ import type { ImagePickResult } from "@/platform/image-picker";
 import { useAttachPhoto } from "./use-attach-photo";
 import { useServices } from "./use-services";
 
+const LAST_RECOVERY_KEY_ITEM = "photo-picker:last-recovery-key";
+
 export type PhotoOrigin = "camera" | "gallery";
 
 interface PhotoPickerOptions {
   remainingCount: number;
+  recoveryKey: string;
   /** Called once per stored photo, so that a later failure does not lose the earlier ones. */
   onAttach: (photoId: string) => void;
   onBeforePick?: () => Promise<void>;
@@ -24,14 +27,16 @@ interface PhotoPicker {
 
 export function usePhotoPicker({
   remainingCount,
+  recoveryKey,
   onAttach,
   onBeforePick,
 }: PhotoPickerOptions): PhotoPicker {
-  const { imagePicker } = useServices();
+  const { imagePicker, keyValueStore } = useServices();
   const attachPhoto = useAttachPhoto();
 
   async function openPicker(origin: PhotoOrigin): Promise<ImagePickResult> {
     await onBeforePick?.();
+    await keyValueStore.setItem(LAST_RECOVERY_KEY_ITEM, recoveryKey);
     return origin === "camera"
       ? imagePicker.takePhoto()
       : imagePicker.pickFromGallery(remainingCount);
@@ -53,14 +58,14 @@ export function usePhotoPicker({
     },
   });
 
-  const attachRecoveredPhotos = useEffectEvent((uris: string[]) => {
+  // Android may kill the app while its camera is open, and keeps the result for the next launch.
+  const recoverPhotos = useEffectEvent(async () => {
+    if ((await keyValueStore.getItem(LAST_RECOVERY_KEY_ITEM)) !== recoveryKey) return;
+    const uris = await imagePicker.getPendingUris();
     if (uris.length > 0) attach.mutate(uris);
   });
 
-  // Android may kill the app while its camera is open, and keeps the result for the next launch.
-  useEffect(() => {
-    void imagePicker.getPendingUris().then((uris) => attachRecoveredPhotos(uris));
-  }, [imagePicker]);
+  useEffect(() => void recoverPhotos(), []);
 
   return {
     pickPhotos: pick.mutate,

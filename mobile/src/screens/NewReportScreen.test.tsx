@@ -122,22 +122,43 @@ describe("photos", () => {
     expect(await screen.findByText(/That photo could not be added/)).toBeVisible();
   });
 
-  test("a photo taken while Android had killed the app is attached", async () => {
-    await renderForm({
-      arrange: ({ services }) => {
-        jest
-          .mocked(services.imagePicker.getPendingUris)
-          .mockResolvedValueOnce(["file:///cache/pending.jpg"]);
+  /** Opens the camera for one report, kills the app behind it, and opens the report `hazardId`. */
+  async function relaunchBehindCamera(hazardId: string) {
+    const killedDevice = await renderForm({ params: { hazardId: "interrupted-hazard" } });
+    const { imagePicker, keyValueStore } = killedDevice.services;
+    jest.mocked(imagePicker.takePhoto).mockReturnValue(new Promise(() => {}));
+    await pressControl("button", "Camera");
+    await waitFor(() => expect(imagePicker.takePhoto).toHaveBeenCalled());
+    screen.unmount();
+    return renderForm({
+      params: { hazardId },
+      arrange: async ({ services }) => {
+        for (const key of await keyValueStore.getAllKeys()) {
+          await services.keyValueStore.setItem(key, (await keyValueStore.getItem(key))!);
+        }
+        jest.mocked(services.imagePicker.getPendingUris).mockResolvedValueOnce(["file:///a.jpg"]);
       },
     });
+  }
+
+  test("a photo taken while Android had killed the app joins its report", async () => {
+    await relaunchBehindCamera("interrupted-hazard");
 
     expect(await screen.findByRole("button", { name: "Mark up photo 1" })).toBeVisible();
+  });
+
+  test("a photo taken while Android had killed the app does not join another report", async () => {
+    const { services } = await relaunchBehindCamera("other-hazard");
+
+    expect(services.imagePicker.getPendingUris).not.toHaveBeenCalled();
   });
 
   test("undoing the only mark keeps the original photo", async () => {
     await renderForm();
     await fillForm();
     await pressControl("button", "Mark up photo 1");
+    const layout = { width: 390, height: 500 };
+    fireEvent(screen.getByTestId("markup-area"), "layout", { nativeEvent: { layout } });
     const canvas = await screen.findByRole("img", { name: "Photo to draw on" });
     act(() => canvas.props.onResponderGrant({ nativeEvent: { locationX: 10, locationY: 10 } }));
     expect(screen.getByRole("button", { name: "Undo" })).toBeEnabled();

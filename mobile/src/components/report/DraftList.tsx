@@ -48,8 +48,6 @@ export function DraftList({ onResume }: { onResume: (hazardId: string) => void }
     if (isConfirmed) deleteDraft.mutate(key);
   }
 
-  if (!isFocused) return null;
-
   return drafts
     ?.filter(({ value }) => hasReportContent(value.values))
     .map(({ key, value: { hazardId, values } }) => (

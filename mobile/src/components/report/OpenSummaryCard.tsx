@@ -11,8 +11,6 @@ import { useErrorMessage } from "@/hooks/use-error-message";
 import { useSubmitChange } from "@/hooks/use-submit-change";
 import type { OpenSummary } from "@/lib/api/types";
 
-import { FieldError } from "./FieldError";
-
 export function OpenSummaryCard({ summary }: { summary: OpenSummary }) {
   const { t } = useTranslation("report");
   const getErrorMessage = useErrorMessage();
@@ -44,7 +42,9 @@ export function OpenSummaryCard({ summary }: { summary: OpenSummary }) {
           }
         />
       )}
-      <FieldError message={submitChange.error ? getErrorMessage(submitChange.error) : undefined} />
+      {submitChange.error ? (
+        <InlineBanner variant="danger" message={getErrorMessage(submitChange.error)} />
+      ) : null}
     </SurfaceCard>
   );
 }

@@ -6,11 +6,17 @@ import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Linking, StyleSheet, View } from "react-native";
 
-import { InlineBanner, SectionLabel, ThemedText, Touchable, useConfirm } from "@/components/ui";
+import {
+  FieldFrame,
+  InlineBanner,
+  SectionLabel,
+  ThemedText,
+  Touchable,
+  useConfirm,
+} from "@/components/ui";
 import { usePhotoPicker } from "@/hooks/use-photo-picker";
 import { colors, radii, sizes, spacing } from "@/theme";
 
-import { FieldError } from "./FieldError";
 import { MarkupEditor } from "./markup/MarkupEditor";
 import { PhotoTile } from "./PhotoTile";
 
@@ -19,6 +25,8 @@ interface PhotoFieldProps {
   photoIds: string[];
   onChange: (photoIds: string[]) => void;
   maxCount: number;
+  /** Identifies this field across launches, so that it alone receives a photo that Android kept. */
+  recoveryKey: string;
   showLabel?: boolean;
   error?: string;
   /** Awaited before a picker opens: Android may kill the app while it is in the background. */
@@ -30,6 +38,7 @@ export function PhotoField({
   photoIds,
   onChange,
   maxCount,
+  recoveryKey,
   showLabel,
   error,
   onBeforePick,
@@ -52,6 +61,7 @@ export function PhotoField({
   const remainingCount = maxCount - photoIds.length;
   const { pickPhotos, isAttaching, hasFailed, deniedOrigin } = usePhotoPicker({
     remainingCount,
+    recoveryKey,
     onBeforePick,
     onAttach: (photoId) => updatePhotoIds((ids) => [...ids, photoId]),
   });
@@ -70,48 +80,48 @@ export function PhotoField({
     setMarkupPhotoId(null);
   }
 
-  const cellStyle = [styles.cell, photoIds.length === 0 && styles.wideCell];
-
   return (
     <View role="group" aria-label={label} style={styles.field}>
       {showLabel ? <SectionLabel label={label} /> : null}
-      <View style={styles.grid}>
-        {photoIds.map((photoId, index) => (
-          <View key={photoId} style={cellStyle}>
-            <PhotoTile
-              photoId={photoId}
-              position={index + 1}
-              onMarkUp={() => setMarkupPhotoId(photoId)}
-              onRemove={() => void removePhoto(photoId)}
-            />
-          </View>
-        ))}
-        {isAttaching ? (
-          <View style={cellStyle}>
-            <View style={styles.addTile}>
-              <ActivityIndicator aria-label={t("photos.attaching")} color={colors.primary700} />
-            </View>
-          </View>
-        ) : null}
-        {remainingCount > 0 && !isAttaching ? (
-          <>
-            <View style={cellStyle}>
-              <AddPhotoTile
-                icon={Camera}
-                label={t("photos.camera")}
-                onPress={() => pickPhotos("camera")}
+      <FieldFrame label={label} labelHidden error={hasFailed ? t("photos.failed") : error}>
+        <View style={styles.grid}>
+          {photoIds.map((photoId, index) => (
+            <View key={photoId} style={styles.cell}>
+              <PhotoTile
+                photoId={photoId}
+                position={index + 1}
+                onMarkUp={() => setMarkupPhotoId(photoId)}
+                onRemove={() => void removePhoto(photoId)}
               />
             </View>
-            <View style={cellStyle}>
-              <AddPhotoTile
-                icon={ImageIcon}
-                label={t("photos.gallery")}
-                onPress={() => pickPhotos("gallery")}
-              />
+          ))}
+          {isAttaching ? (
+            <View style={[styles.cell, styles.growingCell]}>
+              <View style={styles.addTile}>
+                <ActivityIndicator aria-label={t("photos.attaching")} color={colors.primary700} />
+              </View>
             </View>
-          </>
-        ) : null}
-      </View>
+          ) : null}
+          {remainingCount > 0 && !isAttaching ? (
+            <>
+              <View style={[styles.cell, styles.growingCell]}>
+                <AddPhotoTile
+                  icon={Camera}
+                  label={t("photos.camera")}
+                  onPress={() => pickPhotos("camera")}
+                />
+              </View>
+              <View style={[styles.cell, styles.growingCell]}>
+                <AddPhotoTile
+                  icon={ImageIcon}
+                  label={t("photos.gallery")}
+                  onPress={() => pickPhotos("gallery")}
+                />
+              </View>
+            </>
+          ) : null}
+        </View>
+      </FieldFrame>
       {deniedOrigin ? (
         <InlineBanner
           variant="warning"
@@ -120,7 +130,6 @@ export function PhotoField({
           action={{ label: t("openSettings"), onPress: () => void Linking.openSettings() }}
         />
       ) : null}
-      <FieldError message={hasFailed ? t("photos.failed") : error} />
       {markupPhotoId ? (
         <MarkupEditor
           photoId={markupPhotoId}
@@ -153,7 +162,7 @@ const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
   cell: { width: "33.33%", minHeight: 104, padding: spacing.xs },
-  wideCell: { width: "50%" },
+  growingCell: { flexGrow: 1 },
   addTile: {
     flex: 1,
     alignItems: "center",

@@ -33,6 +33,8 @@ import { LocationCard } from "./LocationCard";
 import { PhotoField } from "./PhotoField";
 import { RiskPicker } from "./RiskPicker";
 
+const REQUIRED_FIELDS = ["zoneId", "risk", "description"] as const;
+
 interface ReportFormProps {
   hazardId: string;
   initialValues: ReportValues;
@@ -92,7 +94,11 @@ export function ReportForm({
 
   function getFooterMessage(): string | null {
     if (!hasPhoto) return t("errors.photoRequired");
-    if (Object.keys(errors).length > 0) return t("errors.summary");
+    // The invalid fields may be scrolled out of view.
+    const invalidFields = REQUIRED_FIELDS.filter((name) => errors[name]).map((name) =>
+      t(`errors.fields.${name}`),
+    );
+    if (invalidFields.length > 0) return t("errors.summary", { fields: invalidFields.join(", ") });
     return submitChange.isError ? t("form.saveFailed") : null;
   }
 
@@ -153,6 +159,7 @@ export function ReportForm({
         photoIds={photoIds.value}
         onChange={photoIds.onChange}
         maxCount={LIMITS.hazardPhotos.max}
+        recoveryKey={hazardId}
         onBeforePick={autosave.saveNow}
       />
       <CategoryPicker value={category.value} onChange={category.onChange} />

@@ -23,14 +23,15 @@ interface MarkupCanvasProps {
   /** Receives the view that holds exactly the photo and its marks. */
   ref: Ref<View>;
   uri: string;
+  /** The space in which the photo is fitted. */
+  bounds: Size;
   tool: MarkupTool;
   marks: Mark[];
   onMarksChange: Dispatch<SetStateAction<Mark[]>>;
 }
 
-export function MarkupCanvas({ ref, uri, tool, marks, onMarksChange }: MarkupCanvasProps) {
+export function MarkupCanvas({ ref, uri, bounds, tool, marks, onMarksChange }: MarkupCanvasProps) {
   const { t } = useTranslation("report");
-  const [bounds, setBounds] = useState<Size>({ width: 1, height: 1 });
   const [imageSize, setImageSize] = useState<Size | null>(null);
   const size = imageSize ? fitSize(imageSize, bounds) : bounds;
   const scale = MARKUP_WIDTH / Math.max(size.width, 1);
@@ -54,46 +55,40 @@ export function MarkupCanvas({ ref, uri, tool, marks, onMarksChange }: MarkupCan
   }
 
   return (
-    <View style={styles.bounds} onLayout={({ nativeEvent }) => setBounds(nativeEvent.layout)}>
-      {/* collapsable: Android removes a layout-only view, which then cannot be captured. */}
-      <View ref={ref} collapsable={false} style={{ width: size.width, height: size.height }}>
-        <Image
-          source={{ uri }}
-          contentFit="contain"
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-          onLoad={({ source }) => setImageSize((current) => current ?? source)}
-        />
-        <View style={StyleSheet.absoluteFill}>
-          <Svg
-            width={size.width}
-            height={size.height}
-            viewBox={`0 0 ${MARKUP_WIDTH} ${size.height * scale}`}
-          >
-            {marks.map(buildMarkPath).map((path, index) => (
-              <G key={index} fill="none" strokeLinecap="round" strokeLinejoin="round">
-                <Path d={path} stroke={colors.textInverse} strokeWidth={OUTLINE_WIDTH} />
-                <Path d={path} stroke={colors.dangerSolid} strokeWidth={STROKE_WIDTH} />
-              </G>
-            ))}
-          </Svg>
-        </View>
-        {/* A childless view on top: locationX and locationY are relative to the touched view. */}
-        <View
-          accessible
-          role="img"
-          aria-label={t("markup.canvas")}
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => imageSize !== null}
-          onResponderTerminationRequest={() => false}
-          onResponderGrant={startMark}
-          onResponderMove={extendMark}
-        />
+    // collapsable: Android removes a layout-only view, which then cannot be captured.
+    <View ref={ref} collapsable={false} style={{ width: size.width, height: size.height }}>
+      <Image
+        source={{ uri }}
+        contentFit="contain"
+        accessibilityLabel=""
+        style={StyleSheet.absoluteFill}
+        onLoad={({ source }) => setImageSize((current) => current ?? source)}
+      />
+      <View style={StyleSheet.absoluteFill}>
+        <Svg
+          width={size.width}
+          height={size.height}
+          viewBox={`0 0 ${MARKUP_WIDTH} ${size.height * scale}`}
+        >
+          {marks.map(buildMarkPath).map((path, index) => (
+            <G key={index} fill="none" strokeLinecap="round" strokeLinejoin="round">
+              <Path d={path} stroke={colors.textInverse} strokeWidth={OUTLINE_WIDTH} />
+              <Path d={path} stroke={colors.dangerSolid} strokeWidth={STROKE_WIDTH} />
+            </G>
+          ))}
+        </Svg>
       </View>
+      {/* A childless view on top: locationX and locationY are relative to the touched view. */}
+      <View
+        accessible
+        role="img"
+        aria-label={t("markup.canvas")}
+        style={StyleSheet.absoluteFill}
+        onStartShouldSetResponder={() => imageSize !== null}
+        onResponderTerminationRequest={() => false}
+        onResponderGrant={startMark}
+        onResponderMove={extendMark}
+      />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  bounds: { flex: 1, alignItems: "center", justifyContent: "center" },
-});

@@ -1,4 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
+import { StatusBar } from "expo-status-bar";
 import Circle from "lucide-react-native/icons/circle";
 import MoveUpRight from "lucide-react-native/icons/move-up-right";
 import PenLine from "lucide-react-native/icons/pen-line";
@@ -13,7 +14,7 @@ import { captureRef } from "react-native-view-shot";
 import { IconButton, InlineBanner, LabeledButton, ThemedText } from "@/components/ui";
 import { useAttachPhoto } from "@/hooks/use-attach-photo";
 import { usePhotoSource } from "@/hooks/use-photo-source";
-import type { Mark, MarkupTool } from "@/lib/report/markup";
+import type { Mark, MarkupTool, Size } from "@/lib/report/markup";
 import { centeredColumn, colors, spacing } from "@/theme";
 
 import { ChoiceTile } from "../ChoiceTile";
@@ -39,6 +40,7 @@ export function MarkupEditor({ photoId, onSave, onClose }: MarkupEditorProps) {
   const attachPhoto = useAttachPhoto();
   const canvasRef = useRef<View>(null);
   const [tool, setTool] = useState<MarkupTool>("circle");
+  const [bounds, setBounds] = useState<Size | null>(null);
   const [marks, setMarks] = useState<Mark[]>([]);
 
   const save = useMutation({
@@ -56,6 +58,7 @@ export function MarkupEditor({ photoId, onSave, onClose }: MarkupEditorProps) {
       aria-label={t("markup.title")}
       onRequestClose={onClose}
     >
+      <StatusBar style="light" />
       <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <View style={styles.header}>
           <IconButton variant="inverse" icon={X} label={t("markup.cancel")} onPress={onClose} />
@@ -76,11 +79,16 @@ export function MarkupEditor({ photoId, onSave, onClose }: MarkupEditorProps) {
             onPress={() => setMarks(marks.slice(0, -1))}
           />
         </View>
-        <View style={styles.canvas}>
-          {source.data ? (
+        <View
+          testID="markup-area"
+          style={styles.canvas}
+          onLayout={({ nativeEvent }) => setBounds(nativeEvent.layout)}
+        >
+          {source.data && bounds ? (
             <MarkupCanvas
               ref={canvasRef}
               uri={source.data.uri}
+              bounds={bounds}
               tool={tool}
               marks={marks}
               onMarksChange={setMarks}
@@ -129,7 +137,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.textPrimary },
   header: { flexDirection: "row", alignItems: "center", padding: spacing.gutter },
   title: { flex: 1 },
-  canvas: { flex: 1 },
+  canvas: { flex: 1, alignItems: "center", justifyContent: "center" },
   footer: { ...centeredColumn, gap: spacing.md, padding: spacing.gutter },
   tools: { flexDirection: "row", gap: spacing.sm },
   tool: {
