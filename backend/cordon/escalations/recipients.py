@@ -37,7 +37,8 @@ class RecipientDirectory:
         for zone_id, hod_id in in_charges.values_list("zones", "hod_id"):
             self._hod_ids_by_zone_id[zone_id].add(hod_id)
 
-        assignees = User.objects.filter(id__in={hazard.assignee_id for hazard in hazards})
+        assignee_ids = {hazard.assignee_id for hazard in hazards if hazard.assignee_id}
+        assignees = User.objects.filter(id__in=assignee_ids)
         self._active_assignee_ids = set(
             assignees.filter(is_active=True).values_list("id", flat=True)
         )

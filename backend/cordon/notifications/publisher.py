@@ -15,7 +15,8 @@ from typing import NamedTuple
 
 from asgiref.sync import async_to_sync
 from celery import current_app, signature
-from channels.layers import get_channel_layer
+from channels import DEFAULT_CHANNEL_LAYER
+from channels.layers import channel_layers
 from django.db import transaction
 
 logger = logging.getLogger(__name__)
@@ -90,7 +91,7 @@ def queue_tasks(task_names: Iterable[str]) -> None:
 
 
 async def send_messages(messages: Iterable[GroupMessage]) -> None:
-    channel_layer = get_channel_layer()
+    channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
     try:
         for message in messages:
             async with asyncio.timeout(SEND_TIMEOUT_SECONDS):

@@ -12,7 +12,6 @@ import { useSession } from "./use-session";
 const CACHE_KEY = "unsent-read-marks";
 
 function buildQueryOptions(cache: UserCache) {
-  // eslint-disable-next-line @tanstack/query/exhaustive-deps -- A new session clears the cache.
   return queryOptions({
     queryKey: queryKeys.readMarks(),
     queryFn: async () => (await cache.read<ReadMarks>(CACHE_KEY)) ?? NO_READ_MARKS,
