@@ -1,4 +1,7 @@
+import json
 import re
+from contextlib import suppress
+from datetime import UTC, datetime
 
 import httpx
 
@@ -51,3 +54,26 @@ def test_high_report_during_redis_outage_is_delivered_after_it(
     (message,) = wait_until(lambda: deployment.inbox.find_messages(email), "the alert email")
     assert hazard["refNo"] in push.entry["message"]
     assert f"/h/{hazard['id']}" in read_plain_text(message)
+
+
+def test_open_socket_gets_changes_after_redis_outage(deployment, redis_proxy, site, create_client):
+    reporter = create_client("reporter")
+
+    with create_client("hod", server_index=1).open_socket() as socket:
+        with redis_proxy.simulate_outage():
+            reporter.report_hazard(zone_id=site["zones"][0]["id"])
+
+        # A message published before the other process has subscribed again is dropped.
+        def report_and_receive():
+            reporter.report_hazard(zone_id=site["zones"][0]["id"])
+            with suppress(TimeoutError):
+                return json.loads(socket.recv(timeout=1))
+
+        assert wait_until(report_and_receive, "a socket message") == {"type": "hazards_changed"}
+
+
+def test_health_reports_sla_job_run_started_by_beat(deployment):
+    def get_last_run_time():
+        return httpx.get(f"{deployment.server_urls[0]}/health", timeout=60).json()["lastSlaRunAt"]
+
+    assert datetime.fromisoformat(wait_until(get_last_run_time, "the SLA job")) < datetime.now(UTC)

@@ -8,6 +8,7 @@ from contextlib import contextmanager, suppress
 from socketserver import BaseRequestHandler, ThreadingTCPServer
 
 from cordon_dev.deployment.processes import LOOPBACK_HOST
+from cordon_dev.deployment.waiting import wait_until
 
 POLL_INTERVAL_SECONDS = 0.05
 BUFFER_SIZE = 65536
@@ -21,12 +22,14 @@ class TcpProxy(ThreadingTCPServer):
         super().__init__((LOOPBACK_HOST, 0), ForwardingHandler)
         self.target_address = target_address
         self.outage = threading.Event()
+        self.connections: set[socket.socket] = set()
 
     @contextmanager
     def simulate_outage(self) -> Iterator[None]:
         """Drop every open connection, and each new one, until the block ends."""
         self.outage.set()
         try:
+            wait_until(lambda: not self.connections, "the proxied connections to close")
             yield
         finally:
             self.outage.clear()
@@ -34,6 +37,12 @@ class TcpProxy(ThreadingTCPServer):
 
 class ForwardingHandler(BaseRequestHandler):
     server: TcpProxy
+
+    def setup(self) -> None:
+        self.server.connections.add(self.request)
+
+    def finish(self) -> None:
+        self.server.connections.remove(self.request)
 
     def handle(self) -> None:
         with suppress(OSError), socket.create_connection(self.server.target_address) as target:
