@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, lt, notInArray, sql } from "drizzle-orm";
+import { and, inArray, isNotNull, lt, notInArray, sql } from "drizzle-orm";
 
 import type { Hazard } from "@/lib/api/types";
 import { type Executor, splitIntoChunks } from "@/lib/database/database";
@@ -112,22 +112,9 @@ export async function deleteHazards(executor: Executor, hazardIds: string[]): Pr
   }
 }
 
-/** Starts a full pull. The hazards stay readable until `deleteStaleHazards` ends it. */
+/** Starts a full pull. The hazards stay readable until `finishFullPull` ends it. */
 export async function markHazardsStale(executor: Executor): Promise<void> {
   await executor.update(hazards).set({ isStale: true }).where(hasServerCopy);
-}
-
-/** Returns the number of deleted hazards. */
-export async function deleteStaleHazards(executor: Executor): Promise<number> {
-  const rows = await executor
-    .select({ id: hazards.id })
-    .from(hazards)
-    .where(eq(hazards.isStale, true));
-  await deleteHazards(
-    executor,
-    rows.map((row) => row.id),
-  );
-  return rows.length;
 }
 
 /** Deletes the hazards with nothing left to send; with `finishedBefore`, only those finished by then. */

@@ -3,14 +3,10 @@ import { NetworkError } from "@/lib/api/errors";
 import type { PullResponse } from "@/lib/api/types";
 import type { Executor } from "@/lib/database/database";
 import { readMetadata, writeMetadata } from "@/lib/database/sync-metadata";
-import {
-  deleteHazards,
-  deleteStaleHazards,
-  markHazardsStale,
-  storeServerHazards,
-} from "@/lib/hazards/hazard-store";
+import { deleteHazards, markHazardsStale, storeServerHazards } from "@/lib/hazards/hazard-store";
 
 import type { SyncContext } from "./context";
+import { finishFullPull } from "./full-pull";
 
 export interface PullOutcome {
   hasChanges: boolean;
@@ -40,10 +36,9 @@ async function storePage(
   }
   await deleteHazards(executor, page.removedHazardIds);
   await storeServerHazards(executor, context.viewerStore.getState(), page.hazards);
-  const staleCount = page.hasMore ? 0 : await deleteStaleHazards(executor);
   await writeMetadata(executor, "cursor", page.cursor);
   await writeMetadata(executor, "serverTime", page.serverTime);
-  return page.hazards.length + page.removedHazardIds.length + staleCount > 0;
+  return page.hazards.length + page.removedHazardIds.length > 0;
 }
 
 /** Pulls until the phone is up to date. An interrupted pull resumes at its last stored page. */
@@ -61,6 +56,7 @@ export async function pullHazards(context: SyncContext): Promise<PullOutcome> {
         context.notifyChange("records");
       }
       if (!page.hasMore) {
+        outcome.hasChanges = (await finishFullPull(context)) || outcome.hasChanges;
         return outcome;
       }
       receivedCount += page.hazards.length;

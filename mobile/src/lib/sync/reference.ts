@@ -13,7 +13,8 @@ export function readStoredReference(cache: UserCache): Promise<Reference | null>
 }
 
 /** Fetches the reference lists, and the user's own roles and plants. */
-export async function refreshReference({ api, cache, viewerStore }: SyncContext): Promise<void> {
+export async function refreshReference(context: SyncContext): Promise<void> {
+  const { api, cache, crashReporter, viewerStore } = context;
   const hasReference = viewerStore.getState().reference !== null;
   const etag = hasReference ? await cache.read<string>(REFERENCE_ETAG_KEY) : null;
   const [response, user] = await Promise.all([
@@ -29,7 +30,12 @@ export async function refreshReference({ api, cache, viewerStore }: SyncContext)
   }
   if (response !== null) {
     viewerStore.setState({ reference: response.data });
-    await cache.write(REFERENCE_KEY, response.data);
-    await cache.write(REFERENCE_ETAG_KEY, response.etag);
+    try {
+      await cache.write(REFERENCE_KEY, response.data);
+      await cache.write(REFERENCE_ETAG_KEY, response.etag);
+    } catch (error) {
+      // A full store must not stop the pull that follows.
+      crashReporter.captureError(error, "sync");
+    }
   }
 }

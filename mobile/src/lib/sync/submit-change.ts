@@ -19,7 +19,7 @@ export type ChangeSubmission = Change & {
   replacesChangeId?: string;
 };
 
-async function writeEntry(
+export async function writeEntry(
   context: SyncContext,
   executor: Executor,
   entry: NewEntry,

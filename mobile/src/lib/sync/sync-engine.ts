@@ -110,6 +110,8 @@ export class SyncEngine {
     if (wasReset) {
       this.lastDailyRefreshAt = null;
       await this.referenceTask.run();
+      // After a restore, the pull may have queued reports that the backup lacks.
+      await this.pushTask.run();
     }
     await refreshOpenSummaries(context);
     if (isDailyRefreshDue || wasReset) {
