@@ -64,7 +64,11 @@ CSRF_COOKIE_SECURE = True
 
 DATABASES: dict[str, dict[str, Any]] = {"default": env.db_url("DATABASE_URL")}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
-DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+# The queries are short, so JIT compilation and the search for a join order cost more than they save.
+DATABASES["default"].setdefault("OPTIONS", {}).setdefault(
+    "options", "-c jit=off -c join_collapse_limit=1 -c random_page_cost=1.1"
+)
+DATABASES["default"]["OPTIONS"]["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=8),
     # When a whole shift reconnects, requests queue for a connection instead of failing.
@@ -129,7 +133,7 @@ SIGN_IN_CODES_PER_ADDRESS_PER_DAY = 20
 SIGN_IN_REQUESTS_PER_IP_PER_15_MINUTES = 3000
 
 PASSKEY_WEB_ORIGINS = [PUBLIC_URL]
-IOS_APP_ID = env.str("IOS_APP_ID", default="")
+IOS_TEAM_ID = env.str("IOS_TEAM_ID", default="")
 ANDROID_PACKAGE_NAME = env.str("ANDROID_PACKAGE_NAME", default="")
 ANDROID_CERTIFICATE_FINGERPRINTS = env.list("ANDROID_CERTIFICATE_FINGERPRINTS", default=[])
 
@@ -170,5 +174,9 @@ LOGGING: dict[str, Any] = {
     "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
     "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", default="WARNING")},
-    "loggers": {"django": {"handlers": [], "level": "ERROR"}},
+    "loggers": {
+        "django": {"handlers": [], "level": "ERROR"},
+        # Query strings hold search words, which can quote a report.
+        "uvicorn.access": {"handlers": [], "propagate": False},
+    },
 }

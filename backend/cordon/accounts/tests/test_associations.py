@@ -1,5 +1,6 @@
 def test_apple_file_names_the_app(api_client, settings):
-    settings.IOS_APP_ID = "TEAM123456.com.example.cordon"
+    settings.IOS_TEAM_ID = "TEAM123456"
+    settings.IOS_BUNDLE_ID = "com.example.cordon"
 
     association = api_client.get("/.well-known/apple-app-site-association").json()
 

@@ -11,7 +11,9 @@ from cordon.accounts.views.base import AnonymousView
 class AppleAssociationView(AnonymousView):
     @extend_schema(operation_id="getAppleAssociation", responses={200: {"type": "object"}})
     def get(self, request: Request) -> Response:
-        app_ids = [settings.IOS_APP_ID] if settings.IOS_APP_ID else []
+        app_ids = (
+            [f"{settings.IOS_TEAM_ID}.{settings.IOS_BUNDLE_ID}"] if settings.IOS_TEAM_ID else []
+        )
         link_patterns = [{"/": "/z/*"}, {"/": "/h/*"}]
         return Response(
             {

@@ -63,7 +63,7 @@ class Deployment:
         return (self.directory / f"{process_name}.log").read_text()
 
     def build_commands(self) -> dict[str, list[str]]:
-        uvicorn = [sys.executable, "-m", "uvicorn", "config.asgi:application", "--no-access-log"]
+        uvicorn = [sys.executable, "-m", "uvicorn", "config.asgi:application", "--no-proxy-headers"]
         celery = [sys.executable, "-m", "celery", "--app=config"]
         return {
             **{
