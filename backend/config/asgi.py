@@ -14,6 +14,6 @@ from cordon.notifications.routing import websocket_urlpatterns
 application = ProtocolTypeRouter(
     {
         "http": BodyLimitMiddleware(http_application),
-        "websocket": URLRouter(websocket_urlpatterns),
+        "websocket": URLRouter(websocket_urlpatterns),  # type: ignore[arg-type]
     }
 )

@@ -1,4 +1,5 @@
 from datetime import date
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -69,9 +70,13 @@ class QueryBooleanField(serializers.BooleanField):
 
 def validate_input(serializer_class: type[CamelCaseSerializer], data: Any) -> dict[str, Any]:
     """Return the validated snake_case values of `data`, or raise `ValidationError`."""
-    serializer = serializer_class(data=data)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    return dict(_get_validator(serializer_class).run_validation(data))
+
+
+@cache
+def _get_validator(serializer_class: type[CamelCaseSerializer]) -> CamelCaseSerializer:
+    # run_validation keeps no state, and building the fields costs more than validating them.
+    return serializer_class()
 
 
 class ErrorSerializer(CamelCaseSerializer):

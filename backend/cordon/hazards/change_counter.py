@@ -7,13 +7,14 @@ from django.db import connection
 
 from cordon.hazards.models import ChangeCounter
 
+INCREMENT_COUNTER_SQL = """
+    INSERT INTO hazards_changecounter (id, value, epoch) VALUES (1, 1, gen_random_uuid())
+    ON CONFLICT (id) DO UPDATE SET value = hazards_changecounter.value + 1
+    RETURNING value
+"""
 # One statement, not two ORM queries: every writer queues on the counter row until this commits.
-_MARK_CHANGED_SQL = """
-    WITH counter AS (
-        INSERT INTO hazards_changecounter (id, value, epoch) VALUES (1, 1, gen_random_uuid())
-        ON CONFLICT (id) DO UPDATE SET value = hazards_changecounter.value + 1
-        RETURNING value
-    )
+_MARK_CHANGED_SQL = f"""
+    WITH counter AS ({INCREMENT_COUNTER_SQL})
     UPDATE hazards_hazard SET change_sequence = counter.value FROM counter WHERE id = ANY(%s)
 """
 

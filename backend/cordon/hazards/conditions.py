@@ -11,6 +11,8 @@ from django.db.models import F, Q
 from cordon.hazards.choices import OPEN_STATUSES, Status
 from cordon.locations.models import Plant
 
+NEWEST_FIRST = ("-reported_at", "-ref_number")
+
 IS_OPEN = Q(status__in=OPEN_STATUSES)
 IS_VALID = ~Q(status=Status.INVALID)
 IS_CLOSED_ON_TIME = Q(closed_at__isnull=False, closed_at__lte=F("close_due_at"))

@@ -79,7 +79,7 @@ def filter_hazards(user: User, query_params: Any) -> QuerySet[Hazard]:
             *_build_flag_conditions(filters, scope, now),
             *_build_date_conditions(filters, now),
         )
-        .order_by("-reported_at", "-ref_number")
+        .order_by(*conditions.NEWEST_FIRST)
     )
 
 

@@ -17,6 +17,7 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 MAX_EDGE = 2048
 THUMBNAIL_EDGE = 400
 JPEG_QUALITY = 85
+PIXEL_INFO_KEYS = ("icc_profile", "transparency")
 
 # Any marker but a stuffed 0xFF byte, a restart marker or padding.
 JPEG_MARKER = re.compile(rb"\xff[^\x00\xd0-\xd7\xff]")
@@ -48,7 +49,7 @@ def clean_image(content: bytes) -> CleanImage:
     except Image.DecompressionBombError as error:
         raise _build_size_error(pixel_message) from error
     # Pillow and libheif raise any of these for a damaged file.
-    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
+    except (OSError, ValueError, SyntaxError, EOFError, IndexError, RuntimeError) as error:
         message = "file is not a complete JPEG, PNG, WebP or HEIC image."
         raise ApiError(code="invalid_image", message=message, fields={"file": [message]}) from error
 
@@ -92,6 +93,10 @@ def _strip_jpeg_metadata(content: bytes) -> bytes:
 
 def _convert_to_upright_rgb(image: Image.Image) -> Image.Image:
     image.thumbnail((MAX_EDGE, MAX_EDGE), reducing_gap=1)
+    # exif_transpose reads the cached orientation. Given the EXIF block, it would also rewrite it,
+    # which fails on a damaged tag.
+    image.getexif()
+    image.info = {key: image.info[key] for key in PIXEL_INFO_KEYS if key in image.info}
     ImageOps.exif_transpose(image, in_place=True)
     if image.mode == "RGB":
         return image

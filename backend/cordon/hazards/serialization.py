@@ -10,6 +10,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 
 from cordon.accounts.models import Role, User
+from cordon.common.lookups import IdIn
 from cordon.hazards.choices import OPEN_STATUSES, EventType, PhotoKind
 from cordon.hazards.earlier_fixes import get_earlier_fixes
 from cordon.hazards.models import Action, Comment, Event, Hazard, Photo, format_ref_no
@@ -93,6 +94,8 @@ def serialize_hazards(hazards: QuerySet[Hazard], viewer: User) -> list[Row]:
         dict(zip(HAZARD_COLUMNS, values, strict=True))
         for values in hazards.values_list(*HAZARD_COLUMNS.values())
     ]
+    if not rows:
+        return []
     hazard_ids = [row["id"] for row in rows]
     actions = _read_children(Action.objects.all(), ACTION_COLUMNS, hazard_ids)
     events = _read_children(Event.objects.all(), EVENT_COLUMNS, hazard_ids)
@@ -124,7 +127,7 @@ def _read_children(
     children: QuerySet[Any], columns: dict[str, str], hazard_ids: list[UUID]
 ) -> defaultdict[UUID, list[Row]]:
     rows_by_hazard_id = defaultdict(list)
-    values_list = children.filter(hazard_id__in=hazard_ids).values_list(
+    values_list = children.filter(IdIn("hazard_id", hazard_ids)).values_list(
         "hazard_id", *columns.values()
     )
     for hazard_id, *values in values_list:

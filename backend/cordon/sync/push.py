@@ -17,6 +17,7 @@ from cordon.common.errors import ApiError, describe_error, format_traceback
 from cordon.common.serializers import validate_input
 from cordon.hazards.serialization import serialize_hazards
 from cordon.hazards.services.changes import Change, apply_change
+from cordon.hazards.services.context import BatchCache
 from cordon.hazards.visibility import Scope
 from cordon.hazards.workflow import TRANSITIONS, ChangeType
 from cordon.sync.models import AppliedChange
@@ -28,15 +29,18 @@ MAX_CHANGE_COUNT = 200
 
 
 @dataclass
-class FailedHazards:
-    """The hazards with a failed change in this batch, by the id that the phone sent."""
+class Batch:
+    """The state that the changes of one push share."""
 
-    hazard_ids: set[str] = field(default_factory=set)
+    scope: Scope
+    cache: BatchCache = field(default_factory=BatchCache)
+    # The ids are as the phone sent them, because a malformed change fails its hazard too.
+    failed_hazard_ids: set[str] = field(default_factory=set)
     uncreated_hazard_ids: set[str] = field(default_factory=set)
 
     def add_failure(self, raw_change: Mapping[str, Any]) -> None:
         hazard_id = _get_raw_hazard_id(raw_change)
-        self.hazard_ids.add(hazard_id)
+        self.failed_hazard_ids.add(hazard_id)
         if raw_change.get("type") == ChangeType.CREATE_HAZARD:
             self.uncreated_hazard_ids.add(hazard_id)
 
@@ -44,7 +48,7 @@ class FailedHazards:
         # The second of two offline changes could match the server's newer version by accident.
         is_versioned = TRANSITIONS[change.type].is_versioned
         if str(change.hazard_id) in (
-            self.hazard_ids if is_versioned else self.uncreated_hazard_ids
+            self.failed_hazard_ids if is_versioned else self.uncreated_hazard_ids
         ):
             raise ApiError(
                 status_code=status.HTTP_424_FAILED_DEPENDENCY,
@@ -63,8 +67,7 @@ def push_changes(
             code="too_many_changes",
             message=f"changes must not exceed {MAX_CHANGE_COUNT} items, got {len(changes)}.",
         )
-    scope = Scope(user)
-    failed_hazards = FailedHazards()
+    batch = Batch(Scope(user))
     results = []
     hazard_ids = set()
     for raw_change in changes:
@@ -72,13 +75,13 @@ def push_changes(
         try:
             change = _parse_change(raw_change)
             hazard_ids.add(change.hazard_id)
-            _apply_change_once(scope, change, received_at or timezone.now(), failed_hazards)
+            _apply_change_once(batch, change, received_at or timezone.now())
         except Exception as error:
             result["status"], result["error"] = describe_error(_convert_to_api_error(error))
-            failed_hazards.add_failure(raw_change)
+            batch.add_failure(raw_change)
         results.append(result)
 
-    visible_hazards = scope.filter_visible_hazards().filter(id__in=hazard_ids)
+    visible_hazards = batch.scope.filter_visible_hazards().filter(id__in=hazard_ids)
     hazards = {str(row["id"]): row for row in serialize_hazards(visible_hazards, user)}
     for raw_change, result in zip(changes, results, strict=True):
         if hazard := hazards.get(_get_raw_hazard_id(raw_change)):
@@ -102,16 +105,16 @@ def _parse_change(raw_change: Mapping[str, Any]) -> Change:
     )
 
 
-def _apply_change_once(
-    scope: Scope, change: Change, received_at: datetime, failed_hazards: FailedHazards
-) -> None:
-    receipt = {"id": change.id, "user_id": scope.user.id, "hazard_id": change.hazard_id}
+def _apply_change_once(batch: Batch, change: Change, received_at: datetime) -> None:
+    receipt = {"id": change.id, "user_id": batch.scope.user.id, "hazard_id": change.hazard_id}
     try:
         with transaction.atomic():
             # A concurrent resend waits here until the first one commits, and then violates the key.
             AppliedChange.objects.create(**receipt)
-            failed_hazards.check_not_blocked(change)
-            apply_change(scope=scope, change=change, received_at=received_at)
+            batch.check_not_blocked(change)
+            apply_change(
+                scope=batch.scope, change=change, received_at=received_at, cache=batch.cache
+            )
     except IntegrityError as error:
         if not isinstance(error.__cause__, UniqueViolation):
             raise

@@ -9,7 +9,7 @@ from django.db.models import Exists, F, OuterRef
 from django.db.models.functions import Left
 
 from cordon.accounts.models import Role, User
-from cordon.hazards.conditions import IS_OPEN
+from cordon.hazards.conditions import IS_OPEN, NEWEST_FIRST
 from cordon.hazards.models import Confirmation
 from cordon.hazards.timers import get_sla_settings
 from cordon.hazards.visibility import Scope
@@ -71,7 +71,7 @@ def get_open_summaries(user: User) -> list[Any]:
     confirmations = Confirmation.objects.filter(hazard_id=OuterRef("id"), user_id=user.id)
     hazards = Scope(user).filter_summarized_hazards().filter(IS_OPEN)
     return list(
-        hazards.order_by("-reported_at", "-ref_number").values(
+        hazards.order_by(*NEWEST_FIRST).values(
             "id",
             "category",
             "risk",

@@ -17,7 +17,7 @@ from cordon.hazards import limits
 from cordon.hazards.models import Hazard
 from cordon.hazards.serializers.payloads import PAYLOAD_SERIALIZERS
 from cordon.hazards.services import corrective, reassignment, reporting, review, validation
-from cordon.hazards.services.context import ChangeContext, Payload
+from cordon.hazards.services.context import BatchCache, ChangeContext, Payload
 from cordon.hazards.services.locking import lock_hazards, lock_zones
 from cordon.hazards.services.publishing import publish_hazards
 from cordon.hazards.timers import compute_next_threshold_at
@@ -51,17 +51,27 @@ class Change:
     payload: Mapping[str, Any]
 
 
-def apply_change(*, scope: Scope, change: Change, received_at: datetime) -> None:
+def apply_change(*, scope: Scope, change: Change, received_at: datetime, cache: BatchCache) -> None:
     """Apply `change` as the last step of the caller's transaction, or raise `APIException`."""
+    context = ChangeContext(
+        user=scope.user,
+        change_id=change.id,
+        # Unclamped, a phone six days fast would delay a High escalation by six days.
+        at=min(change.occurred_at, received_at),
+        device_at=change.occurred_at,
+        received_at=received_at,
+        cache=cache,
+    )
     if change.type == ChangeType.CREATE_HAZARD:
-        context = _build_context(scope, change, received_at, earliest_time=None)
+        _check_device_time(change, received_at)
         hazard = reporting.create_hazard(context, change.hazard_id, _validate_payload(change))
     else:
         hazard = _lock_hazard(scope, change)
         _check_version(hazard, change)
         _check_actor(scope, hazard, change.type)
         _advance_status(hazard, change.type)
-        context = _build_context(scope, change, received_at, earliest_time=hazard.reported_at)
+        _check_device_time(change, received_at)
+        context.at = max(context.at, hazard.reported_at)
         HANDLERS[change.type](context, hazard, _validate_payload(change))
         hazard.next_threshold_at = compute_next_threshold_at(hazard)
         hazard.save()
@@ -137,21 +147,10 @@ def _advance_status(hazard: Hazard, change_type: ChangeType) -> None:
         hazard.version += 1
 
 
-def _build_context(
-    scope: Scope, change: Change, received_at: datetime, *, earliest_time: datetime | None
-) -> ChangeContext:
+def _check_device_time(change: Change, received_at: datetime) -> None:
     if change.occurred_at > received_at + timedelta(days=limits.MAX_FUTURE_DAYS):
         message = f"occurredAt is more than {limits.MAX_FUTURE_DAYS} days ahead of the server."
         raise ApiError(code="time_in_future", message=message, fields={"occurredAt": [message]})
-    # Unclamped, a phone six days fast would delay a High escalation by six days.
-    at = min(change.occurred_at, received_at)
-    return ChangeContext(
-        user=scope.user,
-        change_id=change.id,
-        at=max(at, earliest_time or at),
-        device_at=change.occurred_at,
-        received_at=received_at,
-    )
 
 
 def _validate_payload(change: Change) -> Payload:

@@ -1,14 +1,25 @@
 from collections.abc import Mapping
 from dataclasses import dataclass, field
 from datetime import datetime
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 from cordon.accounts.models import User
 from cordon.hazards.choices import EventType
 from cordon.hazards.models import Event, Hazard
+from cordon.hazards.timers import get_sla_settings
+from cordon.locations.selectors import get_plant_user_ids
 
 Payload = Mapping[str, Any]
+
+
+class BatchCache:
+    """Reads that every report of a push would otherwise repeat."""
+
+    def __init__(self) -> None:
+        self.get_sla_settings = cache(get_sla_settings)
+        self.get_plant_user_ids = cache(get_plant_user_ids)
 
 
 @dataclass
@@ -21,6 +32,7 @@ class ChangeContext:
     at: datetime
     device_at: datetime | None
     received_at: datetime
+    cache: BatchCache = field(default_factory=BatchCache)
     # Other hazards that the change has written, such as those whose recurring flag changed.
     other_hazard_ids: set[UUID] = field(default_factory=set)
 

@@ -11,7 +11,6 @@ from cordon.hazards.models import Action, Hazard
 from cordon.hazards.services.context import ChangeContext, Payload
 from cordon.hazards.services.notifying import get_admin_ids, notify_plant_ehs, notify_users
 from cordon.hazards.services.photos import declare_photos
-from cordon.locations.selectors import get_plant_user_ids
 from cordon.notifications.models import NotificationType
 
 
@@ -21,7 +20,10 @@ def record_first_response(context: ChangeContext, hazard: Hazard, payload: Paylo
         raise ApiError(code="invalid_state", message="A first response requires risk High.")
     hazard.first_responder_id = hazard.first_responder_id or context.user.id
     context.record_event(hazard, EventType.FIRST_RESPONSE, note=payload["note"])
-    recipient_ids = {hazard.reporter_id, *get_plant_user_ids(hazard.plant_id, Role.EHS)}
+    recipient_ids = {
+        hazard.reporter_id,
+        *context.cache.get_plant_user_ids(hazard.plant_id, Role.EHS),
+    }
     notify_users(context, hazard, NotificationType.FIRST_RESPONSE, recipient_ids)
 
 
@@ -64,7 +66,7 @@ def submit_for_validation(context: ChangeContext, hazard: Hazard, payload: Paylo
             code="action_required", message="No action has been added since the last return."
         )
     context.record_event(hazard, EventType.SUBMITTED)
-    ehs_ids = get_plant_user_ids(hazard.plant_id, Role.EHS)
+    ehs_ids = context.cache.get_plant_user_ids(hazard.plant_id, Role.EHS)
     notify_users(context, hazard, NotificationType.SUBMITTED, ehs_ids)
 
     if ehs_ids <= {hazard.reporter_id}:

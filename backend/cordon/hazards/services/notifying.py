@@ -6,7 +6,7 @@ from uuid import UUID
 from cordon.accounts.models import Role, User
 from cordon.hazards.models import Hazard
 from cordon.hazards.services.context import ChangeContext
-from cordon.locations.selectors import get_in_charge_ids, get_plant_user_ids
+from cordon.locations.selectors import get_in_charge_ids
 from cordon.notifications.models import NotificationType
 from cordon.notifications.services import NotificationDraft, create_notifications
 
@@ -29,20 +29,20 @@ def notify_users(
 def notify_plant_ehs(
     context: ChangeContext, hazard: Hazard, notification_type: NotificationType
 ) -> None:
-    ehs_ids = get_plant_user_ids(hazard.plant_id, Role.EHS)
+    ehs_ids = context.cache.get_plant_user_ids(hazard.plant_id, Role.EHS)
     _notify_active_users(context, hazard, notification_type, ehs_ids)
 
 
 def notify_high_risk(context: ChangeContext, hazard: Hazard) -> None:
     """Alert EHS and the zone's in-charges; with none, the next level up, and finally the admins."""
     actor_ids = {context.user.id}
-    responder_ids = get_plant_user_ids(hazard.plant_id, Role.EHS) | get_in_charge_ids(
+    responder_ids = context.cache.get_plant_user_ids(hazard.plant_id, Role.EHS) | get_in_charge_ids(
         hazard.zone_id
     )
     recipient_ids = (
         responder_ids - actor_ids
-        or get_plant_user_ids(hazard.plant_id, Role.HOD) - actor_ids
-        or get_plant_user_ids(hazard.plant_id, Role.MANAGEMENT) - actor_ids
+        or context.cache.get_plant_user_ids(hazard.plant_id, Role.HOD) - actor_ids
+        or context.cache.get_plant_user_ids(hazard.plant_id, Role.MANAGEMENT) - actor_ids
     )
     if not recipient_ids:
         recipient_ids = get_admin_ids() - actor_ids
@@ -67,6 +67,9 @@ def _notify_active_users(
     }
     if _may_name_actor(context.user, hazard, notification_type):
         params["actorName"] = context.user.name
+    # A confirmation that arrives after the closure is answered with the news.
+    if notification_type != NotificationType.CONFIRMED_CLOSED:
+        user_ids = user_ids - {context.user.id}
     create_notifications(
         [
             NotificationDraft(
@@ -76,7 +79,7 @@ def _notify_active_users(
                 params=params,
                 is_urgent=notification_type == NotificationType.HIGH_RISK,
             )
-            for user_id in user_ids - {context.user.id}
+            for user_id in user_ids
         ]
     )
 

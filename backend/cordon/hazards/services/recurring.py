@@ -7,8 +7,10 @@ affects only the two after it. The caller holds the zone's lock.
 from datetime import timedelta
 from uuid import UUID
 
+from django.db.models import Q
+
 from cordon.hazards.choices import Status
-from cordon.hazards.conditions import IS_VALID
+from cordon.hazards.conditions import IS_VALID, NEWEST_FIRST
 from cordon.hazards.models import Hazard
 from cordon.hazards.services.context import ChangeContext
 
@@ -49,14 +51,18 @@ def _get_neighbours(
     group = Hazard.objects.filter(IS_VALID, zone_id=zone_id, category=category).only(
         "reported_at", "recurring", "is_recurring_manual"
     )
-    earlier = group.filter(reported_at__lte=hazard.reported_at)
-    later = group.filter(reported_at__gt=hazard.reported_at)
+    newest = list(group.order_by(*NEWEST_FIRST)[:EARLIER_HAZARD_COUNT])
+    if all(other.reported_at < hazard.reported_at for other in newest):
+        # The usual case: a new report, with nothing after it.
+        return newest[::-1], []
+
+    is_earlier = Q(reported_at__lte=hazard.reported_at)
+    is_later = Q(reported_at__gt=hazard.reported_at)
     if not hazard._state.adding:
         # Hazards reported at the same instant are ordered by reference number.
-        same_time = group.filter(reported_at=hazard.reported_at, ref_number__gt=hazard.ref_number)
-        later |= same_time
-        earlier = earlier.exclude(reported_at=hazard.reported_at, ref_number__gte=hazard.ref_number)
+        is_earlier &= ~Q(reported_at=hazard.reported_at, ref_number__gte=hazard.ref_number)
+        is_later |= Q(reported_at=hazard.reported_at, ref_number__gt=hazard.ref_number)
     return (
-        list(earlier.order_by("-reported_at", "-ref_number")[:EARLIER_HAZARD_COUNT])[::-1],
-        list(later.order_by("reported_at", "ref_number")[:EARLIER_HAZARD_COUNT]),
+        list(group.filter(is_earlier).order_by(*NEWEST_FIRST)[:EARLIER_HAZARD_COUNT])[::-1],
+        list(group.filter(is_later).order_by("reported_at", "ref_number")[:EARLIER_HAZARD_COUNT]),
     )

@@ -13,13 +13,13 @@ from cordon.hazards.services.locking import lock_zones
 from cordon.hazards.services.notifying import notify_high_risk, notify_plant_ehs, notify_users
 from cordon.hazards.services.photos import declare_photos
 from cordon.hazards.services.recurring import recompute_recurring_flags
-from cordon.hazards.timers import apply_sla_setting, get_sla_settings
+from cordon.hazards.timers import apply_sla_setting
 from cordon.hazards.visibility import filter_visible_hazards
 from cordon.notifications.models import NotificationType
 
 
 def create_hazard(context: ChangeContext, hazard_id: UUID, payload: Payload) -> Hazard:
-    sla_setting = get_sla_settings()[payload["risk"]]
+    sla_setting = context.cache.get_sla_settings()[payload["risk"]]
     # Any zone is accepted: while the report was queued, the zone may have been deactivated or the
     # reporter moved to another plant.
     zones = lock_zones([payload["zone_id"]])

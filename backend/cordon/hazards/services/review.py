@@ -13,7 +13,7 @@ from cordon.hazards.services.locking import lock_hazards
 from cordon.hazards.services.notifying import notify_high_risk, notify_users
 from cordon.hazards.services.reassignment import get_eligible_assignee, set_assignee
 from cordon.hazards.services.recurring import recompute_recurring_flags
-from cordon.hazards.timers import apply_sla_setting, get_sla_settings
+from cordon.hazards.timers import apply_sla_setting
 from cordon.hazards.workflow import is_risk_lowered
 from cordon.locations.models import Zone
 from cordon.notifications.models import NotificationType
@@ -35,7 +35,9 @@ def review_hazard(context: ChangeContext, hazard: Hazard, payload: Payload) -> N
     hazard.likelihood = payload.get("likelihood")
     hazard.severity = payload.get("severity")
     if hazard.risk != old_risk:
-        apply_sla_setting(hazard, get_sla_settings()[hazard.risk], context.received_at)
+        apply_sla_setting(
+            hazard, context.cache.get_sla_settings()[hazard.risk], context.received_at
+        )
     if "recurring" in payload:
         hazard.recurring = payload["recurring"]
         hazard.is_recurring_manual = True

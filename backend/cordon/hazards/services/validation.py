@@ -30,5 +30,5 @@ def close_hazard(context: ChangeContext, hazard: Hazard, payload: Payload) -> No
 
     participant_ids = {hazard.reporter_id, hazard.assignee_id}
     notify_users(context, hazard, NotificationType.CLOSED, participant_ids)
-    confirmer_ids = get_confirmer_ids(hazard) - participant_ids
+    confirmer_ids = get_confirmer_ids(hazard) - participant_ids - {context.user.id}
     notify_users(context, hazard, NotificationType.CONFIRMED_CLOSED, confirmer_ids)

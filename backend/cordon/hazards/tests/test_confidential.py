@@ -9,6 +9,7 @@ from django.utils import timezone
 from pypdf import PdfReader
 
 from cordon.escalations.services import run_sla_job
+from cordon.exports.tests.readers import read_chunks
 from cordon.hazards.choices import Status
 from cordon.hazards.models import Hazard
 from cordon.hazards.tests.factories import CommentFactory, EventFactory
@@ -19,10 +20,7 @@ REPORTER_SURNAME = "Quintanilla"
 
 def read_text(response):
     assert response.status_code == 200
-    if response.streaming:
-        content = b"".join(response)
-    else:
-        content = response.content
+    content = b"".join(read_chunks(response)) if response.streaming else response.content
     if content.startswith(b"%PDF"):
         return " ".join(page.extract_text() for page in PdfReader(BytesIO(content)).pages)
     if content.startswith(b"PK"):

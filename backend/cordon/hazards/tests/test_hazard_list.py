@@ -28,11 +28,14 @@ def test_pages_cover_every_hazard_once_newest_first(site):
     assert ids == expected_ids
 
 
-def test_total_count_includes_later_pages(site):
+@pytest.mark.parametrize("search", ["", "oil"])
+def test_total_count_includes_later_pages(site, search):
     for _ in range(3):
         site.create_hazard()
 
-    assert create_client(site.ehs).get("/hazards?limit=1").json()["totalCount"] == 3
+    assert (
+        create_client(site.ehs).get(f"/hazards?limit=1&search={search}").json()["totalCount"] == 3
+    )
 
 
 @pytest.mark.parametrize(
@@ -157,5 +160,5 @@ def test_query_count_does_not_grow_with_the_page(site, django_assert_num_queries
         EventFactory(hazard=hazard)
         CommentFactory(hazard=hazard)
 
-    with django_assert_num_queries(8):
+    with django_assert_num_queries(9):
         list_ids(site.ehs)

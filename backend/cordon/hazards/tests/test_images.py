@@ -127,3 +127,10 @@ def test_image_over_64_megapixels_is_refused_from_its_header(edge):
     content = build_jpeg((64, 48)).replace(size_bytes, edge.to_bytes(2) * 2, 1)
 
     assert get_error_code(content) == "photo_too_large"
+
+
+def test_damaged_metadata_does_not_lose_the_photo():
+    latitude_as_rational, latitude_as_text = b"\0\2\0\5", b"\0\2\0\2"
+    exif = build_exif(orientation=6).replace(latitude_as_rational, latitude_as_text)
+
+    assert open_image(clean_image(build_jpeg((64, 48), exif=exif)).content).size == (48, 64)

@@ -1,9 +1,8 @@
 from uuid import UUID
 
-from django.db.models import Q
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
-from rest_framework.exceptions import NotFound, ValidationError
+from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -11,7 +10,7 @@ from rest_framework.views import APIView
 from cordon.accounts.authentication import get_request_user
 from cordon.common.serializers import CamelCaseSerializer, validate_input
 from cordon.hazards.filters import HazardFilterSerializer, filter_hazards
-from cordon.hazards.models import Hazard
+from cordon.hazards.paging import get_page
 from cordon.hazards.serialization import serialize_hazards
 from cordon.hazards.serializers.hazard import HazardSerializer
 from cordon.hazards.visibility import filter_visible_hazards
@@ -40,31 +39,19 @@ class HazardListView(APIView):
     def get(self, request: Request) -> Response:
         user = get_request_user(request)
         page_query = validate_input(PageQuerySerializer, request.query_params)
-        limit = page_query.get("limit", DEFAULT_PAGE_SIZE)
-        hazards = filter_hazards(user, request.query_params)
-
-        remaining_hazards = hazards
-        if "cursor" in page_query:
-            remaining_hazards = hazards.filter(_build_older_condition(page_query["cursor"]))
-        rows = serialize_hazards(remaining_hazards[: limit + 1], user)
-        has_more = len(rows) > limit
-        is_only_page = not has_more and "cursor" not in page_query
+        page = get_page(
+            filter_hazards(user, request.query_params),
+            cursor=page_query.get("cursor"),
+            limit=page_query.get("limit", DEFAULT_PAGE_SIZE),
+            is_search=bool(request.query_params.get("search")),
+        )
         return Response(
             {
-                "hazards": rows[:limit],
-                "nextCursor": rows[limit - 1]["id"] if has_more else None,
-                "totalCount": len(rows) if is_only_page else hazards.count(),
+                "hazards": serialize_hazards(page.hazards, user),
+                "nextCursor": page.next_cursor,
+                "totalCount": page.total_count,
             }
         )
-
-
-def _build_older_condition(last_hazard_id: UUID) -> Q:
-    """The cursor is the last hazard of the previous page, whose sort key never changes."""
-    sort_key = Hazard.objects.filter(id=last_hazard_id).values_list("reported_at", "ref_number")
-    if not sort_key:
-        raise ValidationError({"cursor": "Not a nextCursor of this server."})
-    reported_at, ref_number = sort_key[0]
-    return Q(reported_at__lte=reported_at) & ~Q(reported_at=reported_at, ref_number__gte=ref_number)
 
 
 class HazardDetailView(APIView):
