@@ -50,7 +50,12 @@ RECENT_CASES = (
     ),
     Case(scenarios.OPEN_BOARD, "Boiler room", timedelta(hours=2, minutes=35), Status.ASSIGNED),
     Case(
-        scenarios.TRAILING_CABLE, "Workshop", timedelta(hours=7), Status.REPORTED, 1, "joy.mensah"
+        scenarios.TRAILING_CABLE,
+        "Shift office",
+        timedelta(hours=7),
+        Status.REPORTED,
+        1,
+        "joy.mensah",
     ),
     Case(
         scenarios.FORKLIFT,

@@ -11,6 +11,7 @@ from django.utils import timezone
 from cordon.escalations.services import run_sla_job
 from cordon.hazards.models import Hazard
 from cordon.hazards.services.changes import Change, apply_change
+from cordon.hazards.services.context import BatchCache
 from cordon.hazards.services.photos import upload_photo
 from cordon.hazards.visibility import Scope
 from cordon.hazards.workflow import ChangeType
@@ -34,7 +35,7 @@ def apply_step(step: Step) -> None:
         occurred_at=step.at,
         payload=step.payload,
     )
-    apply_change(scope=Scope(step.user), change=change, received_at=step.at)
+    apply_change(scope=Scope(step.user), change=change, received_at=step.at, cache=BatchCache())
     if step.photo:
         upload_photo(
             user=step.user,

@@ -43,7 +43,7 @@ FORKLIFT = Scenario(
     warehouse.draw_forklift_route,
     Category.NEAR_MISS,
     Risk.MEDIUM,
-    ("Loading dock", "Cold store 2", "Cold store 2"),
+    ("Loading dock", "Dispatch bay", "Cold store 2"),
     (
         "Forklift nearly hit a picker beside the roller door",
         "Driver could not see past the load and stopped a step away from me",
@@ -59,7 +59,7 @@ FALLING_STOCK = Scenario(
     warehouse.draw_storage_rack,
     Category.NEAR_MISS,
     Risk.MEDIUM,
-    ("Cold store 2", "Dry goods racks"),
+    ("Cold store 1", "Cold store 2", "Dry goods racks"),
     (
         "Carton of tins fell from the top rack into the aisle",
         "A box came off the upper shelf seconds after I walked past",
@@ -74,7 +74,7 @@ EXTINGUISHER = Scenario(
     warehouse.draw_extinguisher,
     Category.SAFETY,
     Risk.LOW,
-    ("Fuel store", "Workshop", "Boiler room", "Machine shed", "Reception"),
+    ("Fuel store", "Canteen", "Dispatch bay", "Machine shed", "Reception"),
     (
         "Extinguisher is rusted and past its service date",
         "Bracket is broken and the extinguisher is standing on the floor",
@@ -90,7 +90,7 @@ WATER_LEAK = Scenario(
     production.draw_pipe_joint,
     Category.SAFETY,
     Risk.MEDIUM,
-    ("Wash bay", "Boiler room", "Packing line 1", "Pump house", "Kitchen"),
+    ("Wash bay", "Boiler room", "Mixing room", "Pump house", "Kitchen"),
     (
         "Pipe joint is dripping and the floor is slippery",
         "Large puddle across the walkway from the overhead pipe",
@@ -106,7 +106,7 @@ MISSING_GUARD = Scenario(
     production.draw_belt_drive,
     Category.SAFETY,
     Risk.HIGH,
-    ("Packing line 1", "Grain dryer"),
+    ("Packing line 1", "Packing line 2", "Grain dryer"),
     (
         "Guard is off the conveyor drive and the belt is exposed",
         "Conveyor is running with its belt cover lying on the floor",
@@ -121,7 +121,7 @@ OPEN_BOARD = Scenario(
     production.draw_distribution_board,
     Category.SAFETY,
     Risk.HIGH,
-    ("Boiler room", "Workshop", "Pump house"),
+    ("Compressor room", "Workshop", "Pump house"),
     (
         "Distribution board has no cover, live wiring is exposed",
         "Loose wires are hanging out of the electrical panel",
@@ -136,7 +136,7 @@ FLOUR_DUST = Scenario(
     production.draw_hopper,
     Category.HEALTH,
     Risk.MEDIUM,
-    ("Mill floor",),
+    ("Mill floor", "Mixing room"),
     (
         "Thick flour dust when bags are tipped into the hopper",
         "Dust at the hopper leaves us coughing by the end of the shift",
@@ -152,7 +152,7 @@ TRAILING_CABLE = Scenario(
     production.draw_desk_cable,
     Category.SAFETY,
     Risk.LOW,
-    ("Sales desks", "Reception", "Workshop"),
+    ("Sales desks", "Shift office", "Quality lab"),
     (
         "Extension lead trails across the floor beside the desk",
         "Caught my foot on the cable between the desk and the socket",

@@ -21,8 +21,8 @@ def draw_pipe_joint(canvas: Canvas, is_fixed: bool) -> None:
         canvas.draw_polygon([(230, 460), (570, 460), (640, 562), (160, 562)], palette.SLATE)
         for row in range(4):
             for column in range(-5, 6):
-                x = 400 + column * (30 + row * 3.4)
-                canvas.draw_ellipse(x, 476 + row * 23, 9, 4, palette.STEEL)
+                hole_x = 400 + column * (30 + row * 3.4)
+                canvas.draw_ellipse(hole_x, 476 + row * 23, 9, 4, palette.STEEL)
         return
     shapes.draw_puddle(canvas, 400, 500, palette.WATER)
     for x, y in [(400, 282), (392, 342), (404, 402), (398, 460)]:
