@@ -15,7 +15,6 @@ import {
   ThemedText,
 } from "@/components/ui";
 import { useErrorMessage } from "@/hooks/use-error-message";
-import { useReportAutosave, type ReportDraftStore } from "@/hooks/use-report-autosave";
 import { useSubmitChange } from "@/hooks/use-submit-change";
 import { createHazardSchema } from "@/lib/hazards/schemas";
 import type { OutboxEntry } from "@/lib/hazards/types";
@@ -32,6 +31,7 @@ import { LinkedZoneResolver } from "./LinkedZoneResolver";
 import { LocationCard } from "./LocationCard";
 import { PhotoField } from "./PhotoField";
 import { RiskPicker } from "./RiskPicker";
+import { useReportAutosave, type ReportDraftStore } from "./use-report-autosave";
 
 const REQUIRED_FIELDS = ["zoneId", "risk", "description"] as const;
 
@@ -152,7 +152,7 @@ export function ReportForm({
       <LocationCard
         zoneId={zoneId.value}
         onChange={(id) => zoneId.onChange(id ?? "")}
-        error={errors.zoneId && t("errors.zoneRequired")}
+        error={errors.zoneId ? t("errors.zoneRequired") : undefined}
       />
       <PhotoField
         label={t("form.photos")}
@@ -166,7 +166,7 @@ export function ReportForm({
       <RiskPicker
         value={risk.value}
         onChange={risk.onChange}
-        error={errors.risk && t("errors.riskRequired")}
+        error={errors.risk ? t("errors.riskRequired") : undefined}
       />
       {risk.value === "High" ? (
         <InlineBanner
@@ -180,7 +180,9 @@ export function ReportForm({
         value={description.value}
         onChange={description.onChange}
         category={category.value}
-        error={errors.description && t(`errors.${descriptionErrorKey}`, LIMITS.description)}
+        error={
+          errors.description ? t(`errors.${descriptionErrorKey}`, LIMITS.description) : undefined
+        }
       />
       <SurfaceCard padded={false}>
         <SwitchRow
