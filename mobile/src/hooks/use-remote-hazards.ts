@@ -12,8 +12,6 @@ const PAGE_SIZE = 50;
 /** Pages through the server's whole history. The result is not stored on the phone. */
 export function useRemoteHazards(filter: RemoteHazardFilter, { enabled = true } = {}) {
   const api = useApi();
-  // The key omits `api`: there is one client, and the cache is cleared for each user.
-  // eslint-disable-next-line @tanstack/query/exhaustive-deps
   return useInfiniteQuery({
     queryKey: queryKeys.remoteHazards(filter),
     enabled,

@@ -37,6 +37,7 @@ export function ActionFields({ hazard, control, today, onBeforePick }: ActionFie
               photoIds={field.value}
               onChange={field.onChange}
               maxCount={LIMITS[`${kind}Photos`].max}
+              recoveryKey={`${hazard.id}:${kind}`}
               onBeforePick={onBeforePick}
             />
           </FieldFrame>

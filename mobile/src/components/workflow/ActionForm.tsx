@@ -16,7 +16,6 @@ import {
   useConfirm,
 } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
-import { useSaveChange } from "@/hooks/use-save-change";
 import { getAvailableCommands } from "@/lib/hazards/commands";
 import { addActionSchema } from "@/lib/hazards/schemas";
 import type { LocalHazard } from "@/lib/hazards/types";
@@ -28,6 +27,7 @@ import {
 } from "@/lib/resolving/action-form";
 
 import { ActionFields } from "./ActionFields";
+import { useSaveChange } from "./use-save-change";
 
 interface ActionFormProps {
   hazard: LocalHazard;

@@ -4,10 +4,10 @@ import { useForm } from "react-hook-form";
 import { z } from "zod";
 
 import { LabeledButton, ModalSheet } from "@/components/ui";
-import { useSaveChange, type WorkflowChange } from "@/hooks/use-save-change";
 
 import type { WorkflowSheetProps } from "./sheet-props";
 import { TextAreaField } from "./TextAreaField";
+import { useSaveChange, type WorkflowChange } from "./use-save-change";
 
 interface NoteSheetProps extends WorkflowSheetProps {
   title: string;

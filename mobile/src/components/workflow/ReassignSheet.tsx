@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 
 import { LabeledButton, ModalSheet } from "@/components/ui";
 import { useReference } from "@/hooks/use-reference";
-import { useSaveChange } from "@/hooks/use-save-change";
 import { assignHazardSchema } from "@/lib/hazards/schemas";
 import { LIMITS } from "@/lib/hazards/workflow";
 import { getAssigneeCandidates } from "@/lib/resolving/assignees";
@@ -12,6 +11,7 @@ import { getAssigneeCandidates } from "@/lib/resolving/assignees";
 import { AssigneePicker } from "./AssigneePicker";
 import type { WorkflowSheetProps } from "./sheet-props";
 import { TextAreaField } from "./TextAreaField";
+import { useSaveChange } from "./use-save-change";
 
 export function ReassignSheet({ hazard, onClose }: WorkflowSheetProps) {
   const { t } = useTranslation("hazards");

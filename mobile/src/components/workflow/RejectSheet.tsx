@@ -5,7 +5,6 @@ import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { LabeledButton, ModalSheet, SwitchRow } from "@/components/ui";
-import { useSaveChange } from "@/hooks/use-save-change";
 import { rejectHazardSchema } from "@/lib/hazards/schemas";
 import type { HazardListItem } from "@/lib/hazards/types";
 import { LIMITS } from "@/lib/hazards/workflow";
@@ -13,6 +12,7 @@ import { LIMITS } from "@/lib/hazards/workflow";
 import { DuplicatePicker } from "./DuplicatePicker";
 import type { WorkflowSheetProps } from "./sheet-props";
 import { TextAreaField } from "./TextAreaField";
+import { useSaveChange } from "./use-save-change";
 
 export function RejectSheet({
   hazard,

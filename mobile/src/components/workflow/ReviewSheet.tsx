@@ -16,7 +16,6 @@ import {
   SwitchRow,
 } from "@/components/ui";
 import { useReference } from "@/hooks/use-reference";
-import { useSaveChange } from "@/hooks/use-save-change";
 import { CATEGORIES } from "@/lib/hazards/workflow";
 import { getAssigneeCandidates } from "@/lib/resolving/assignees";
 import {
@@ -31,6 +30,7 @@ import { getZoneOptions } from "@/lib/resolving/zone-options";
 import { AssigneePicker } from "./AssigneePicker";
 import { RiskAssessmentFields } from "./RiskAssessmentFields";
 import type { WorkflowSheetProps } from "./sheet-props";
+import { useSaveChange } from "./use-save-change";
 
 interface ReviewSheetProps extends WorkflowSheetProps {
   /** Receives the risk note, so that typed text carries over to the rejection. */

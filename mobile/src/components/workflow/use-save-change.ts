@@ -4,7 +4,7 @@ import { showToast } from "@/components/ui";
 import type { Change } from "@/lib/hazards/changes";
 import type { LocalHazard } from "@/lib/hazards/types";
 
-import { useSubmitChange } from "./use-submit-change";
+import { useSubmitChange } from "@/hooks/use-submit-change";
 
 export type WorkflowChange = Exclude<Change, { type: "create_hazard" | "confirm_hazard" }>;
 
