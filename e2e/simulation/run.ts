@@ -1,0 +1,67 @@
+/** Usage: npm run test:simulation -- [--seeds 1,2] [--changes 400] */
+import { parseArgs } from "node:util";
+
+import { type Fault, FAULTS } from "./faulty-network";
+import type { Verdict } from "./invariants";
+import { Server } from "./server";
+import { Simulation } from "./simulation";
+import { Tally } from "./tally";
+
+const MAX_PRINTED_VIOLATIONS = 5;
+
+/** Returns whether every invariant held. */
+function printVerdict(title: string, { ledger }: Simulation, verdict: Verdict): boolean {
+  const { appliedCount, keptCount, photoCount, violations } = verdict;
+  console.log(
+    `${title}: ${appliedCount} changes on the server with ${photoCount} photos, ` +
+      `${keptCount} unresolved on their phones`,
+  );
+  console.log(`  Submitted: ${ledger.submissions.formatCounts()}`);
+  console.log(`  Resolved: ${ledger.resolutions.formatCounts() || "none"}`);
+  for (const [name, descriptions] of Object.entries(violations)) {
+    console.log(`  ${descriptions.length} ${name}`);
+    descriptions.slice(0, MAX_PRINTED_VIOLATIONS).forEach((text) => console.log(`    ${text}`));
+  }
+  return Object.values(violations).every((descriptions) => descriptions.length === 0);
+}
+
+async function runSimulations(): Promise<boolean> {
+  const { values } = parseArgs({
+    options: {
+      seeds: { type: "string", default: "1" },
+      changes: { type: "string", default: "400" },
+    },
+  });
+  const changeCount = Number(values.changes);
+  if (!Number.isInteger(changeCount) || changeCount < 1) {
+    throw new RangeError(`--changes must be a positive integer, got ${values.changes}`);
+  }
+
+  const server = await Server.start();
+  const faults = new Tally<Fault>();
+  // First, while the database is small.
+  const restoration = new Simulation(server, "restore", changeCount, faults);
+  let hasPassed = printVerdict("Restored backup", restoration, await restoration.runWithRestore());
+  for (const seed of values.seeds.split(",")) {
+    const simulation = new Simulation(server, seed, changeCount, faults);
+    const verdict = await simulation.runWithFaults();
+    hasPassed = printVerdict(`Seed ${seed}`, simulation, verdict) && hasPassed;
+  }
+  console.log(`Faults: ${faults.formatCounts()}`);
+  const absentFaults = FAULTS.filter((fault) => faults.getCount(fault) === 0);
+  if (absentFaults.length > 0) {
+    console.log(`The run was too short to meet these faults: ${absentFaults.join(", ")}`);
+    hasPassed = false;
+  }
+  await server.stop({ keepsFiles: !hasPassed });
+  console.log(hasPassed ? "Passed" : `Failed. The server's log is ${server.logPath}`);
+  return hasPassed;
+}
+
+runSimulations().then(
+  (hasPassed) => process.exit(hasPassed ? 0 : 1),
+  (error: unknown) => {
+    console.error(error);
+    process.exit(1);
+  },
+);
