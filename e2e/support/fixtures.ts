@@ -21,6 +21,21 @@ const PHONE_OPTIONS: BrowserContextOptions = {
   permissions: ["camera", "local-network-access"],
 };
 
+// The first two load two hidden pages per context, which costs more than starting the app. The
+// flag replaces Playwright's own, so the others repeat the part of its list that matters here.
+const DISABLED_CHROMIUM_FEATURES = [
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  "AimEnabled",
+  "DestroyProfileOnBrowserClose",
+  "HttpsUpgrades",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+];
+
 interface TestFixtures {
   site: Site;
   /** Launches a fresh install, and signs the user in when one is given. */
@@ -47,6 +62,7 @@ export const test = base.extend<TestFixtures, { cameraVideoPath: string }>({
       args: [
         "--disable-gpu",
         "--disable-quic",
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(",")}`,
         "--use-fake-device-for-media-stream",
         `--use-file-for-fake-video-capture=${cameraVideoPath}`,
       ],
