@@ -1630,12 +1630,12 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
-  /exports/hazards/{hazard_id}.pdf:
+  /exports/hazards/{id}.pdf:
     get:
       operationId: exportHazardPdf
       parameters:
       - in: path
-        name: hazard_id
+        name: id
         schema:
           type: string
           format: uuid
@@ -2159,8 +2159,6 @@ components:
   schemas:
     AcknowledgeHazardChangeRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -2192,8 +2190,6 @@ components:
       - type
     AddActionChangeRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -2225,8 +2221,6 @@ components:
       - type
     AddActionPayloadRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         actionId:
           type: string
@@ -2276,8 +2270,6 @@ components:
       - description
     AddCommentChangeRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -2309,8 +2301,6 @@ components:
       - type
     AddCommentPayloadRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         text:
           type: string
@@ -2320,8 +2310,6 @@ components:
       - text
     AdminArea:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -2343,8 +2331,6 @@ components:
       - zones
     AdminFieldChange:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         field:
           enum:
@@ -2379,8 +2365,6 @@ components:
       - oldValue
     AdminInCharge:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -2395,8 +2379,6 @@ components:
       - name
     AdminLocation:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -2412,8 +2394,6 @@ components:
       - name
     AdminNewAreaRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         name:
           type: string
@@ -2429,8 +2409,6 @@ components:
       - plantId
     AdminNewZoneRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         name:
           type: string
@@ -2452,8 +2430,6 @@ components:
       - name
     AdminPlant:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -2489,8 +2465,6 @@ components:
       - zoneCount
     AdminPlantDetail:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -2532,8 +2506,6 @@ components:
       - zoneCount
     AdminPlantRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         name:
           type: string
@@ -2561,8 +2533,6 @@ components:
       - type
     AdminSlaSetting:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         risk:
           enum:
@@ -2591,8 +2561,6 @@ components:
       - warnPercent
     AdminSlaSettingRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         ackHours:
           type: integer
@@ -2612,8 +2580,6 @@ components:
       - warnPercent
     AdminUser:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -2668,8 +2634,6 @@ components:
       - zones
     AdminUserInputRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         name:
           type: string
@@ -2718,8 +2682,6 @@ components:
       - roles
     AdminUserPage:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         totalCount:
           type: integer
@@ -2737,8 +2699,6 @@ components:
       - totalCount
     AdminUserSummary:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -2769,8 +2729,6 @@ components:
       - roles
     AdminUserZone:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -2786,8 +2744,6 @@ components:
       - plantId
     AdminZone:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -2826,8 +2782,6 @@ components:
       - qrUrl
     AssignHazardChangeRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -2859,8 +2813,6 @@ components:
       - type
     AssignHazardPayloadRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         assigneeId:
           type: string
@@ -2917,8 +2869,6 @@ components:
       - zoneName
     AuditEntry:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         action:
           enum:
@@ -2965,8 +2915,6 @@ components:
       - targetType
     AuditPage:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         totalCount:
           type: integer
@@ -2984,8 +2932,6 @@ components:
       - totalCount
     CategoryBar:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         count:
           type: integer
@@ -3034,8 +2980,6 @@ components:
           record_first_response: '#/components/schemas/RecordFirstResponseChangeRequest'
     ChangeResult:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -3053,8 +2997,6 @@ components:
       - status
     CloseHazardChangeRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -3086,8 +3028,6 @@ components:
       - type
     CloseHazardPayloadRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         note:
           type:
@@ -3096,8 +3036,6 @@ components:
           maxLength: 2000
     Compliance:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         compliancePercent:
           type:
@@ -3126,8 +3064,6 @@ components:
       - onTimeFilter
     ConfirmHazardChangeRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -3159,8 +3095,6 @@ components:
       - type
     ControlTypeBar:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         count:
           type: integer
@@ -3181,8 +3115,6 @@ components:
       - filter
     CreateHazardChangeRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -3214,8 +3146,6 @@ components:
       - type
     CreateHazardPayloadRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         zoneId:
           type: string
@@ -3256,8 +3186,6 @@ components:
       - zoneId
     CurrentUser:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -3322,8 +3250,6 @@ components:
       - zoneIds
     Dashboard:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         from:
           type: string
@@ -3423,8 +3349,6 @@ components:
       - weeks
     DashboardWeek:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         from:
           type: string
@@ -3455,8 +3379,6 @@ components:
       - to
     DeviceRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         token:
           type: string
@@ -3474,8 +3396,6 @@ components:
       - token
     DeviceTokenRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         token:
           type: string
@@ -3486,8 +3406,6 @@ components:
       - token
     EarlierFix:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         refNo:
           type: string
@@ -3515,8 +3433,6 @@ components:
       - refNo
     EmailAddressRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         email:
           type: string
@@ -3527,8 +3443,6 @@ components:
       - email
     Error:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         code:
           type: string
@@ -3545,8 +3459,6 @@ components:
       - message
     ErrorResponse:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         error:
           $ref: '#/components/schemas/Error'
@@ -3554,8 +3466,6 @@ components:
       - error
     FieldChange:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         field:
           type: string
@@ -3573,8 +3483,6 @@ components:
       - oldValue
     Hazard:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -3776,8 +3684,6 @@ components:
       - zoneName
     HazardAction:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -3838,8 +3744,6 @@ components:
       - rootCause
     HazardComment:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -3867,8 +3771,6 @@ components:
       - text
     HazardEvent:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -4027,8 +3929,6 @@ components:
           type: boolean
     HazardPage:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         hazards:
           type: array
@@ -4046,8 +3946,6 @@ components:
       - totalCount
     HazardPhoto:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -4067,8 +3965,6 @@ components:
       - uploaded
     Health:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         status:
           enum:
@@ -4088,8 +3984,6 @@ components:
       - status
     ImportIssue:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         code:
           enum:
@@ -4193,8 +4087,6 @@ components:
       - updatedCount
     ImportUploadRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         file:
           type: string
@@ -4208,8 +4100,6 @@ components:
       - file
     MarkReadRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         ids:
           type: array
@@ -4221,8 +4111,6 @@ components:
           description: Also marks this notification and every older one.
     Notification:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -4285,8 +4173,6 @@ components:
       - userId
     NotificationPage:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         notifications:
           type: array
@@ -4304,8 +4190,6 @@ components:
       - unreadCount
     OpenSummary:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -4353,8 +4237,6 @@ components:
       - zoneId
     OpenSummaryList:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         summaries:
           type: array
@@ -4364,8 +4246,6 @@ components:
       - summaries
     Passkey:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -4387,8 +4267,6 @@ components:
       - name
     PasskeyAssertionRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         challengeId:
           type: string
@@ -4401,8 +4279,6 @@ components:
       - credential
     PasskeyCeremony:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         challengeId:
           type: string
@@ -4415,8 +4291,6 @@ components:
       - options
     PasskeyRegistrationRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         challengeId:
           type: string
@@ -4434,8 +4308,6 @@ components:
       - name
     PatchedAdminLocationRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         name:
           type: string
@@ -4444,8 +4316,6 @@ components:
           type: boolean
     PatchedAdminPlantRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         name:
           type: string
@@ -4467,8 +4337,6 @@ components:
           type: string
     PatchedAdminUserInputRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         name:
           type: string
@@ -4513,8 +4381,6 @@ components:
           type: boolean
     PatchedAdminZoneInputRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         name:
           type: string
@@ -4529,8 +4395,6 @@ components:
           maxItems: 100
     PatchedPreferencesRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         pushEnabled:
           type: boolean
@@ -4543,8 +4407,6 @@ components:
           x-spec-enum-id: a10145fb4fd06cd8
     PhotoUploadRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -4569,8 +4431,6 @@ components:
       - kind
     PlantAssignmentRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         plantId:
           type: string
@@ -4583,8 +4443,6 @@ components:
       - plantId
     PlantBar:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         count:
           type: integer
@@ -4602,8 +4460,6 @@ components:
       - plantId
     PreviousPeriod:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         from:
           type: string
@@ -4639,8 +4495,6 @@ components:
       - to
     PullResponse:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         hazards:
           type: array
@@ -4677,8 +4531,6 @@ components:
       - $ref: '#/components/schemas/ErrorResponse'
     PushRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         changes:
           type: array
@@ -4688,8 +4540,6 @@ components:
       - changes
     PushResponse:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         results:
           type: array
@@ -4703,8 +4553,6 @@ components:
       - serverTime
     ReassignmentRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         assignments:
           type: array
@@ -4720,8 +4568,6 @@ components:
       - deactivate
     RecordChange:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         action:
           enum:
@@ -4756,8 +4602,6 @@ components:
       - targetType
     RecordFirstResponseChangeRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -4789,8 +4633,6 @@ components:
       - type
     RecordFirstResponsePayloadRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         note:
           type: string
@@ -4800,8 +4642,6 @@ components:
       - note
     RecurringZoneBar:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         count:
           type: integer
@@ -4834,8 +4674,6 @@ components:
       - zoneId
     Reference:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         plants:
           type: array
@@ -4865,8 +4703,6 @@ components:
       - zones
     ReferenceArea:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -4885,8 +4721,6 @@ components:
       - plantId
     ReferencePlant:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -4916,8 +4750,6 @@ components:
       - type
     ReferenceSlaSetting:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         risk:
           enum:
@@ -4939,8 +4771,6 @@ components:
       - warnPercent
     ReferenceUser:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -4984,8 +4814,6 @@ components:
       - roles
     ReferenceZone:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -5017,8 +4845,6 @@ components:
       - qrToken
     RefreshTokenRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         refreshToken:
           type: string
@@ -5028,8 +4854,6 @@ components:
       - refreshToken
     RejectHazardChangeRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -5061,8 +4885,6 @@ components:
       - type
     RejectHazardPayloadRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         note:
           type:
@@ -5076,8 +4898,6 @@ components:
           format: uuid
     ReturnHazardChangeRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -5109,8 +4929,6 @@ components:
       - type
     ReturnHazardPayloadRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         note:
           type: string
@@ -5120,8 +4938,6 @@ components:
       - note
     ReviewHazardChangeRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -5153,8 +4969,6 @@ components:
       - type
     ReviewHazardPayloadRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         category:
           enum:
@@ -5203,8 +5017,6 @@ components:
       - risk
     RiskBar:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         count:
           type: integer
@@ -5223,8 +5035,6 @@ components:
       - risk
     SetupCheck:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         findings:
           type: array
@@ -5240,8 +5050,6 @@ components:
       - lastSlaRunAt
     SetupFinding:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         type:
           enum:
@@ -5269,8 +5077,6 @@ components:
       - type
     SetupTarget:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -5285,8 +5091,6 @@ components:
       - name
     SignIn:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         accessToken:
           type: string
@@ -5300,8 +5104,6 @@ components:
       - user
     SignInCodeRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         email:
           type: string
@@ -5317,8 +5119,6 @@ components:
       - email
     SubmitForValidationChangeRequest:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         id:
           type: string
@@ -5350,8 +5150,6 @@ components:
       - type
     TimeZone:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         name:
           type: string
@@ -5362,8 +5160,6 @@ components:
       - utcOffsetMinutes
     TokenPair:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         accessToken:
           type: string
@@ -5374,8 +5170,6 @@ components:
       - refreshToken
     UploadedPhoto:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         remoteId:
           type: string
@@ -5384,8 +5178,6 @@ components:
       - remoteId
     ZoneBar:
       type: object
-      description: Fields are declared, read and validated in snake_case, and named
-        in camelCase in JSON.
       properties:
         count:
           type: integer

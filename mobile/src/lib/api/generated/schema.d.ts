@@ -613,7 +613,7 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
-    "/exports/hazards/{hazard_id}.pdf": {
+    "/exports/hazards/{id}.pdf": {
         parameters: {
             query?: never;
             header?: never;
@@ -827,7 +827,6 @@ export interface paths {
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AcknowledgeHazardChangeRequest: {
             /** Format: uuid */
             id: string;
@@ -846,7 +845,6 @@ export interface components {
                 [key: string]: unknown;
             };
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AddActionChangeRequest: {
             /** Format: uuid */
             id: string;
@@ -863,7 +861,6 @@ export interface components {
             occurredAt: string;
             payload: components["schemas"]["AddActionPayloadRequest"];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AddActionPayloadRequest: {
             /** Format: uuid */
             actionId: string;
@@ -876,7 +873,6 @@ export interface components {
             controlType?: "elimination" | "substitution" | "engineering" | "administrative" | "ppe" | null;
             rootCause?: string | null;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AddCommentChangeRequest: {
             /** Format: uuid */
             id: string;
@@ -893,11 +889,9 @@ export interface components {
             occurredAt: string;
             payload: components["schemas"]["AddCommentPayloadRequest"];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AddCommentPayloadRequest: {
             text: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AdminArea: {
             /** Format: uuid */
             readonly id: string;
@@ -905,35 +899,30 @@ export interface components {
             active: boolean;
             readonly zones: components["schemas"]["AdminZone"][];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AdminFieldChange: {
             /** @enum {string} */
             field: "name" | "email" | "phone" | "roles" | "plants" | "zones" | "hod" | "active" | "type" | "timeZone" | "emergencyPhone" | "inCharges" | "ackHours" | "closeHours" | "warnPercent" | "assignee" | "hazards" | "createdCount" | "updatedCount";
             oldValue: string;
             newValue: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AdminInCharge: {
             /** Format: uuid */
             id: string;
             name: string;
             active: boolean;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AdminLocation: {
             /** Format: uuid */
             readonly id: string;
             name: string;
             active: boolean;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AdminNewAreaRequest: {
             name: string;
             active: boolean;
             /** Format: uuid */
             plantId: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AdminNewZoneRequest: {
             name: string;
             active: boolean;
@@ -941,7 +930,6 @@ export interface components {
             /** Format: uuid */
             areaId: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AdminPlant: {
             /** Format: uuid */
             readonly id: string;
@@ -954,7 +942,6 @@ export interface components {
             /** @description Active zones. */
             readonly zoneCount: number;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AdminPlantDetail: {
             /** Format: uuid */
             readonly id: string;
@@ -968,7 +955,6 @@ export interface components {
             readonly zoneCount: number;
             readonly areas: components["schemas"]["AdminArea"][];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AdminPlantRequest: {
             name: string;
             active: boolean;
@@ -977,7 +963,6 @@ export interface components {
             timeZone: string;
             emergencyPhone: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AdminSlaSetting: {
             /** @enum {string} */
             readonly risk: "High" | "Medium" | "Low";
@@ -985,13 +970,11 @@ export interface components {
             closeHours: number;
             warnPercent: number;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AdminSlaSettingRequest: {
             ackHours: number;
             closeHours: number;
             warnPercent: number;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AdminUser: {
             /** Format: uuid */
             id: string;
@@ -1005,7 +988,6 @@ export interface components {
             hod: components["schemas"]["AdminUserSummary"] | null;
             readonly openHazardCount: number;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AdminUserInputRequest: {
             name: string;
             email: string;
@@ -1017,13 +999,11 @@ export interface components {
             hodUserId?: string | null;
             active?: boolean;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AdminUserPage: {
             totalCount: number;
             nextOffset: number | null;
             items: components["schemas"]["AdminUserSummary"][];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AdminUserSummary: {
             /** Format: uuid */
             id: string;
@@ -1032,7 +1012,6 @@ export interface components {
             roles: ("reporter" | "assignee" | "ehs" | "hod" | "management" | "admin")[];
             active: boolean;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AdminUserZone: {
             /** Format: uuid */
             id: string;
@@ -1040,7 +1019,6 @@ export interface components {
             plantId: string;
             name: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AdminZone: {
             /** Format: uuid */
             readonly id: string;
@@ -1055,7 +1033,6 @@ export interface components {
             readonly qrUrl: string;
             inCharges: components["schemas"]["AdminInCharge"][];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AssignHazardChangeRequest: {
             /** Format: uuid */
             id: string;
@@ -1072,7 +1049,6 @@ export interface components {
             occurredAt: string;
             payload: components["schemas"]["AssignHazardPayloadRequest"];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AssignHazardPayloadRequest: {
             /** Format: uuid */
             assigneeId: string;
@@ -1092,7 +1068,6 @@ export interface components {
             plantName: string;
             zoneName: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AuditEntry: {
             /** @enum {string} */
             action: "created" | "updated" | "deleted" | "qr_replaced" | "reassigned" | "imported";
@@ -1105,13 +1080,11 @@ export interface components {
             at: string;
             actorName: string | null;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         AuditPage: {
             totalCount: number;
             nextOffset: number | null;
             items: components["schemas"]["AuditEntry"][];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         CategoryBar: {
             count: number;
             filter: components["schemas"]["HazardFilter"];
@@ -1119,7 +1092,6 @@ export interface components {
             category: "Safety" | "Health" | "Environment" | "NearMiss";
         };
         ChangeRequest: components["schemas"]["CreateHazardChangeRequest"] | components["schemas"]["ReviewHazardChangeRequest"] | components["schemas"]["RejectHazardChangeRequest"] | components["schemas"]["AssignHazardChangeRequest"] | components["schemas"]["AcknowledgeHazardChangeRequest"] | components["schemas"]["AddActionChangeRequest"] | components["schemas"]["SubmitForValidationChangeRequest"] | components["schemas"]["ReturnHazardChangeRequest"] | components["schemas"]["CloseHazardChangeRequest"] | components["schemas"]["AddCommentChangeRequest"] | components["schemas"]["ConfirmHazardChangeRequest"] | components["schemas"]["RecordFirstResponseChangeRequest"];
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         ChangeResult: {
             /** Format: uuid */
             id: string;
@@ -1128,7 +1100,6 @@ export interface components {
             hazard?: components["schemas"]["Hazard"];
             error?: components["schemas"]["Error"];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         CloseHazardChangeRequest: {
             /** Format: uuid */
             id: string;
@@ -1145,11 +1116,9 @@ export interface components {
             occurredAt: string;
             payload: components["schemas"]["CloseHazardPayloadRequest"];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         CloseHazardPayloadRequest: {
             note?: string | null;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         Compliance: {
             /** Format: double */
             compliancePercent: number | null;
@@ -1160,7 +1129,6 @@ export interface components {
             lateCount: number;
             lateFilter: components["schemas"]["HazardFilter"];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         ConfirmHazardChangeRequest: {
             /** Format: uuid */
             id: string;
@@ -1179,14 +1147,12 @@ export interface components {
                 [key: string]: unknown;
             };
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         ControlTypeBar: {
             count: number;
             filter: components["schemas"]["HazardFilter"];
             /** @enum {string} */
             controlType: "elimination" | "substitution" | "engineering" | "administrative" | "ppe";
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         CreateHazardChangeRequest: {
             /** Format: uuid */
             id: string;
@@ -1203,7 +1169,6 @@ export interface components {
             occurredAt: string;
             payload: components["schemas"]["CreateHazardPayloadRequest"];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         CreateHazardPayloadRequest: {
             /** Format: uuid */
             zoneId: string;
@@ -1215,7 +1180,6 @@ export interface components {
             photoIds: string[];
             confidential?: boolean;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         CurrentUser: {
             /** Format: uuid */
             id: string;
@@ -1232,7 +1196,6 @@ export interface components {
             /** @enum {string} */
             language: "en" | "es" | "hi";
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         Dashboard: {
             /** Format: date */
             from: string;
@@ -1264,7 +1227,6 @@ export interface components {
             byControlType: components["schemas"]["ControlTypeBar"][];
             recurringZones: components["schemas"]["RecurringZoneBar"][];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         DashboardWeek: {
             /** Format: date */
             from: string;
@@ -1277,17 +1239,14 @@ export interface components {
             closedCount: number;
             closedFilter: components["schemas"]["HazardFilter"];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         DeviceRequest: {
             token: string;
             /** @enum {string} */
             platform: "ios" | "android";
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         DeviceTokenRequest: {
             token: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         EarlierFix: {
             refNo: string;
             /** Format: date-time */
@@ -1296,12 +1255,10 @@ export interface components {
             /** @enum {string|null} */
             controlType: "elimination" | "substitution" | "engineering" | "administrative" | "ppe" | null;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         EmailAddressRequest: {
             /** Format: email */
             email: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         Error: {
             code: string;
             message: string;
@@ -1309,17 +1266,14 @@ export interface components {
                 [key: string]: string[];
             };
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         ErrorResponse: {
             error: components["schemas"]["Error"];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         FieldChange: {
             field: string;
             oldValue: string | null;
             newValue: string | null;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         Hazard: {
             /** Format: uuid */
             id: string;
@@ -1381,7 +1335,6 @@ export interface components {
             photos: components["schemas"]["HazardPhoto"][];
             earlierFixes: components["schemas"]["EarlierFix"][];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         HazardAction: {
             /** Format: uuid */
             id: string;
@@ -1401,7 +1354,6 @@ export interface components {
             controlType: "elimination" | "substitution" | "engineering" | "administrative" | "ppe" | null;
             rootCause: string | null;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         HazardComment: {
             /**
              * Format: uuid
@@ -1415,7 +1367,6 @@ export interface components {
             /** Format: date-time */
             at: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         HazardEvent: {
             /** Format: uuid */
             id: string;
@@ -1474,13 +1425,11 @@ export interface components {
             recurring?: boolean;
             escalated?: boolean;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         HazardPage: {
             hazards: components["schemas"]["Hazard"][];
             nextCursor: string | null;
             totalCount: number;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         HazardPhoto: {
             /** Format: uuid */
             id: string;
@@ -1488,7 +1437,6 @@ export interface components {
             kind: "hazard" | "before" | "after";
             uploaded: boolean;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         Health: {
             /** @enum {string} */
             status: "ok";
@@ -1496,7 +1444,6 @@ export interface components {
             lastSlaRunAt: string | null;
             slaJobStalled: boolean;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         ImportIssue: {
             /** @enum {string} */
             code: "file_too_large" | "too_many_rows" | "not_utf8" | "unreadable_workbook" | "unbalanced_quotes" | "missing_header" | "duplicate_column" | "ambiguous_sheet" | "no_rows" | "extra_cells" | "cell_error" | "required" | "too_long" | "invalid_email" | "invalid_phone" | "rounded_phone" | "invalid_boolean" | "unknown_role" | "unknown_plant_type" | "unknown_time_zone" | "unknown_plant" | "unknown_zone" | "ambiguous_zone" | "unknown_hod" | "conflicting_row" | "admin_requires_ehs" | "last_admin" | "hod_is_self" | "hod_not_eligible" | "zones_require_assignee" | "zone_outside_plants" | "in_charge_not_eligible" | "assignee_not_eligible" | "unknown_id" | "name_taken" | "email_taken" | "in_use" | "no_active_zones" | "ack_after_close" | "import_has_errors";
@@ -1516,20 +1463,17 @@ export interface components {
             readonly changes: components["schemas"]["RecordChange"][];
             ignoredColumns: string[];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         ImportUploadRequest: {
             /** Format: binary */
             file: string;
             /** @description For the log. Default: the upload's name. */
             fileName?: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         MarkReadRequest: {
             ids?: string[];
             /** @description Also marks this notification and every older one. */
             upToId?: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         Notification: {
             id: string;
             /** Format: uuid */
@@ -1547,13 +1491,11 @@ export interface components {
             /** Format: date-time */
             at: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         NotificationPage: {
             notifications: components["schemas"]["Notification"][];
             nextCursor: string | null;
             unreadCount: number;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         OpenSummary: {
             /** Format: uuid */
             id: string;
@@ -1568,11 +1510,9 @@ export interface components {
             excerpt: string;
             confirmedByMe: boolean;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         OpenSummaryList: {
             summaries: components["schemas"]["OpenSummary"][];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         Passkey: {
             /** Format: uuid */
             id: string;
@@ -1582,7 +1522,6 @@ export interface components {
             /** Format: date-time */
             lastUsedAt: string | null;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         PasskeyAssertionRequest: {
             /** Format: uuid */
             challengeId: string;
@@ -1590,7 +1529,6 @@ export interface components {
                 [key: string]: unknown;
             };
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         PasskeyCeremony: {
             /** Format: uuid */
             challengeId: string;
@@ -1598,7 +1536,6 @@ export interface components {
                 [key: string]: unknown;
             };
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         PasskeyRegistrationRequest: {
             /** Format: uuid */
             challengeId: string;
@@ -1607,12 +1544,10 @@ export interface components {
             };
             name: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         PatchedAdminLocationRequest: {
             name?: string;
             active?: boolean;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         PatchedAdminPlantRequest: {
             name?: string;
             active?: boolean;
@@ -1621,7 +1556,6 @@ export interface components {
             timeZone?: string;
             emergencyPhone?: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         PatchedAdminUserInputRequest: {
             name?: string;
             email?: string;
@@ -1633,19 +1567,16 @@ export interface components {
             hodUserId?: string | null;
             active?: boolean;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         PatchedAdminZoneInputRequest: {
             name?: string;
             active?: boolean;
             inChargeUserIds?: string[];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         PatchedPreferencesRequest: {
             pushEnabled?: boolean;
             /** @enum {string} */
             language?: "en" | "es" | "hi";
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         PhotoUploadRequest: {
             /** Format: uuid */
             id: string;
@@ -1656,14 +1587,12 @@ export interface components {
             /** Format: binary */
             file: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         PlantAssignmentRequest: {
             /** Format: uuid */
             plantId: string;
             /** Format: uuid */
             assigneeId: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         PlantBar: {
             count: number;
             filter: components["schemas"]["HazardFilter"];
@@ -1671,7 +1600,6 @@ export interface components {
             plantId: string;
             name: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         PreviousPeriod: {
             /** Format: date */
             from: string;
@@ -1685,7 +1613,6 @@ export interface components {
             /** Format: double */
             ackCompliancePercent: number | null;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         PullResponse: {
             hazards: components["schemas"]["Hazard"][];
             removedHazardIds: string[];
@@ -1698,23 +1625,19 @@ export interface components {
             serverTime: string;
         };
         PushFailure: components["schemas"]["PushResponse"] | components["schemas"]["ErrorResponse"];
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         PushRequest: {
             changes: components["schemas"]["ChangeRequest"][];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         PushResponse: {
             results: components["schemas"]["ChangeResult"][];
             /** Format: date-time */
             serverTime: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         ReassignmentRequest: {
             assignments: components["schemas"]["PlantAssignmentRequest"][];
             /** @description Also deactivate the user, atomically. */
             deactivate: boolean;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         RecordChange: {
             /** @enum {string} */
             action: "created" | "updated" | "deleted" | "qr_replaced" | "reassigned" | "imported";
@@ -1723,7 +1646,6 @@ export interface components {
             targetName: string;
             changes: components["schemas"]["AdminFieldChange"][];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         RecordFirstResponseChangeRequest: {
             /** Format: uuid */
             id: string;
@@ -1740,11 +1662,9 @@ export interface components {
             occurredAt: string;
             payload: components["schemas"]["RecordFirstResponsePayloadRequest"];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         RecordFirstResponsePayloadRequest: {
             note: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         RecurringZoneBar: {
             count: number;
             filter: components["schemas"]["HazardFilter"];
@@ -1756,7 +1676,6 @@ export interface components {
             /** @enum {string} */
             category: "Safety" | "Health" | "Environment" | "NearMiss";
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         Reference: {
             plants: components["schemas"]["ReferencePlant"][];
             areas: components["schemas"]["ReferenceArea"][];
@@ -1764,7 +1683,6 @@ export interface components {
             users: components["schemas"]["ReferenceUser"][];
             slaSettings: components["schemas"]["ReferenceSlaSetting"][];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         ReferenceArea: {
             /** Format: uuid */
             id: string;
@@ -1773,7 +1691,6 @@ export interface components {
             name: string;
             active: boolean;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         ReferencePlant: {
             /** Format: uuid */
             id: string;
@@ -1784,7 +1701,6 @@ export interface components {
             emergencyPhone: string;
             active: boolean;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         ReferenceSlaSetting: {
             /** @enum {string} */
             risk: "High" | "Medium" | "Low";
@@ -1792,7 +1708,6 @@ export interface components {
             closeHours: number;
             warnPercent: number;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         ReferenceUser: {
             /** Format: uuid */
             id: string;
@@ -1803,7 +1718,6 @@ export interface components {
             phone: string | null;
             email: string | null;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         ReferenceZone: {
             /** Format: uuid */
             id: string;
@@ -1816,11 +1730,9 @@ export interface components {
             inChargeUserIds: string[];
             active: boolean;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         RefreshTokenRequest: {
             refreshToken: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         RejectHazardChangeRequest: {
             /** Format: uuid */
             id: string;
@@ -1837,13 +1749,11 @@ export interface components {
             occurredAt: string;
             payload: components["schemas"]["RejectHazardPayloadRequest"];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         RejectHazardPayloadRequest: {
             note?: string | null;
             /** Format: uuid */
             duplicateOfId?: string | null;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         ReturnHazardChangeRequest: {
             /** Format: uuid */
             id: string;
@@ -1860,11 +1770,9 @@ export interface components {
             occurredAt: string;
             payload: components["schemas"]["ReturnHazardPayloadRequest"];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         ReturnHazardPayloadRequest: {
             note: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         ReviewHazardChangeRequest: {
             /** Format: uuid */
             id: string;
@@ -1881,7 +1789,6 @@ export interface components {
             occurredAt: string;
             payload: components["schemas"]["ReviewHazardPayloadRequest"];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         ReviewHazardPayloadRequest: {
             /** @enum {string} */
             category: "Safety" | "Health" | "Environment" | "NearMiss";
@@ -1897,20 +1804,17 @@ export interface components {
             likelihood?: number | null;
             severity?: number | null;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         RiskBar: {
             count: number;
             filter: components["schemas"]["HazardFilter"];
             /** @enum {string} */
             risk: "High" | "Medium" | "Low";
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         SetupCheck: {
             findings: components["schemas"]["SetupFinding"][];
             /** Format: date-time */
             lastSlaRunAt: string | null;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         SetupFinding: {
             /** @enum {string} */
             type: "sla_job_stopped" | "no_plants" | "plant_without_zones" | "inactive_user_with_hazards" | "plant_with_too_few_ehs" | "plant_without_management" | "zone_without_in_charge" | "assignee_without_hod" | "user_without_plant";
@@ -1918,26 +1822,22 @@ export interface components {
             /** @description The first 100. */
             targets: components["schemas"]["SetupTarget"][];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         SetupTarget: {
             /** Format: uuid */
             id: string;
             name: string;
             detail: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         SignIn: {
             accessToken: string;
             refreshToken: string;
             user: components["schemas"]["CurrentUser"];
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         SignInCodeRequest: {
             /** Format: email */
             email: string;
             code: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         SubmitForValidationChangeRequest: {
             /** Format: uuid */
             id: string;
@@ -1956,22 +1856,18 @@ export interface components {
                 [key: string]: unknown;
             };
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         TimeZone: {
             name: string;
             utcOffsetMinutes: number;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         TokenPair: {
             accessToken: string;
             refreshToken: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         UploadedPhoto: {
             /** Format: uuid */
             remoteId: string;
         };
-        /** @description Fields are declared, read and validated in snake_case, and named in camelCase in JSON. */
         ZoneBar: {
             count: number;
             filter: components["schemas"]["HazardFilter"];
@@ -3506,7 +3402,7 @@ export interface operations {
             query?: never;
             header?: never;
             path: {
-                hazard_id: string;
+                id: string;
             };
             cookie?: never;
         };
