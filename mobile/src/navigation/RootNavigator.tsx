@@ -44,7 +44,7 @@ function SignedInStack(): ReactElement {
         <Stack.Screen
           name="PhotoViewer"
           component={PhotoViewerScreen}
-          options={{ animation: "fade" }}
+          options={{ animation: "fade", gestureEnabled: false }}
         />
       </Stack.Navigator>
       <SignedInEffects />

@@ -19,7 +19,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <SetSheetCountContext value={setSheetCount}>
       <BottomSheetModalProvider>
-        <View aria-hidden={sheetCount > 0} style={styles.fill}>
+        <View aria-hidden={sheetCount > 0} collapsable={false} style={styles.fill}>
           {children}
         </View>
       </BottomSheetModalProvider>

@@ -45,10 +45,6 @@ test.each([
   expect(english.formatDayHeading("2027-01-10T20:00:00Z", timeZone)).toBe(expectedText);
 });
 
-test("formats a time slightly in the future as just now", () => {
-  expect(english.formatTimeAgo("2027-01-11T10:03:00Z")).toBe("just now");
-});
-
 test("formats a percentage with the language's decimal separator", () => {
   expect(getFormatters("es").formatPercent(66.67, 1)).toMatch(/^66,7\s%$/);
 });

@@ -1,5 +1,4 @@
 import { TZDate } from "@date-fns/tz/date";
-import { millisecondsInMinute } from "date-fns/constants";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { enGB } from "date-fns/locale/en-GB";
@@ -33,8 +32,6 @@ export interface Formatters {
   formatTimestamp: DateFormatter;
   /** "Today", "Yesterday" or the date. */
   formatDayHeading: DateFormatter;
-  /** "5 min ago" */
-  formatTimeAgo: (value: DateValue) => string;
   /** "5 h 10 min" */
   formatDuration: (durationMs: number) => string;
   formatNumber: (value: number) => string;
@@ -86,12 +83,6 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
         return t("time.today");
       }
       return dayCount === 1 ? t("time.yesterday") : formatDate(value, timeZone);
-    },
-    formatTimeAgo: (value) => {
-      const elapsedMs = Date.now() - parseDate(value).getTime();
-      return elapsedMs < millisecondsInMinute
-        ? t("time.justNow")
-        : t("time.ago", { duration: formatDuration(elapsedMs, t) });
     },
     formatDuration: (durationMs) => formatDuration(durationMs, t),
     formatNumber: (value) => numberFormat.format(value),
