@@ -1,5 +1,6 @@
 """One SQL aggregate for each group of figures."""
 
+from collections.abc import Mapping
 from typing import Any, NamedTuple
 
 from django.contrib.postgres.aggregates import BoolOr
@@ -13,7 +14,7 @@ from cordon.hazards.choices import Risk, Status
 MAX_ZONE_COUNT = 20
 MAX_RECURRING_ZONE_COUNT = 50
 
-Row = dict[str, Any]
+Row = Mapping[str, Any]
 
 # Counts name no column outside the covering indexes: COUNT(id) would read the table.
 COUNT_ALL = Count("*")

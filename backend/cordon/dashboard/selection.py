@@ -1,7 +1,6 @@
 """The hazards that a dashboard counts, as querysets that the covering indexes can answer."""
 
 from collections import defaultdict
-from dataclasses import dataclass
 from datetime import date, datetime, time
 from functools import cached_property
 from uuid import UUID
@@ -20,11 +19,12 @@ def _get_day_start(day: date, time_zone: str) -> datetime:
     return datetime.combine(day, time(tzinfo=ZoneInfo(time_zone)))
 
 
-@dataclass(frozen=True)
 class Selection:
-    plants: list[Plant]
-    category: str | None
-    now: datetime
+    def __init__(self, *, plants: list[Plant], category: str | None, now: datetime) -> None:
+        self.plants = plants
+        self.category = category
+        self.now = now
+        self._querysets: dict[tuple[str, Period], QuerySet[Hazard]] = {}
 
     @cached_property
     def hazards(self) -> QuerySet[Hazard]:
@@ -40,6 +40,12 @@ class Selection:
 
     def filter_period(self, field: str, period: Period) -> QuerySet[Hazard]:
         """Return the hazards, Invalid ones excluded, whose `field` lies in `period`."""
+        # Building the condition takes as long as running a small query, and figures share it.
+        if (field, period) not in self._querysets:
+            self._querysets[field, period] = self._build_period_queryset(field, period)
+        return self._querysets[field, period]
+
+    def _build_period_queryset(self, field: str, period: Period) -> QuerySet[Hazard]:
         time_zones = self._plant_ids_by_time_zone or ["UTC"]
         starts = sorted(_get_day_start(period.first_date, zone) for zone in time_zones)
         ends = sorted(_get_day_start(period.last_date + ONE_DAY, zone) for zone in time_zones)

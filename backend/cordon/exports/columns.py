@@ -5,7 +5,7 @@ from enum import Enum, auto
 from typing import TYPE_CHECKING
 
 from django.contrib.postgres.aggregates import StringAgg
-from django.db.models import DateTimeField, Expression, F, Func, OuterRef, Subquery, Value
+from django.db.models import DateTimeField, F, Func, OuterRef, Subquery, Value
 from django.utils.translation import gettext_lazy as _
 
 from cordon.exports import labels
@@ -27,7 +27,7 @@ class CellType(Enum):
 @dataclass(frozen=True)
 class Column:
     title: "StrOrPromise"
-    source: str | Expression
+    source: str | Func | Subquery
     cell_type: CellType = CellType.TEXT
     value_labels: labels.Labels | None = None
 

@@ -1,5 +1,6 @@
 """Everything that the PDF record of one hazard shows."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime
 from io import BytesIO
@@ -7,13 +8,13 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from django.shortcuts import get_object_or_404
 from django.utils import timezone
 from PIL import Image
+from rest_framework.exceptions import NotFound
 
 from cordon.accounts.models import User
 from cordon.exports.sla_results import build_sla_results
-from cordon.hazards.models import Hazard, Photo
+from cordon.hazards.models import Photo
 from cordon.hazards.serialization import serialize_hazards
 from cordon.hazards.visibility import filter_visible_hazards
 
@@ -37,19 +38,19 @@ class HazardRecord:
 
 def get_hazard_record(*, viewer: User, hazard_id: UUID) -> HazardRecord:
     now = timezone.now()
-    ack_result, close_result, time_zone = get_object_or_404(
-        filter_visible_hazards(viewer)
-        .annotate(**build_sla_results(now))
-        .values_list("ack_result", "close_result", "plant__time_zone"),
-        id=hazard_id,
-    )
-    [hazard] = serialize_hazards(Hazard.objects.filter(id=hazard_id), viewer)
+    hazards = filter_visible_hazards(viewer).filter(id=hazard_id)
+    results: Mapping[str, Any] | None = hazards.values(
+        "plant__time_zone", **build_sla_results(now)
+    ).first()
+    if results is None:
+        raise NotFound
+    [hazard] = serialize_hazards(hazards, viewer)
     photos = Photo.objects.filter(hazard_id=hazard_id, uploaded_at__isnull=False)
     return HazardRecord(
         hazard=hazard,
-        ack_result=ack_result,
-        close_result=close_result,
-        time_zone=ZoneInfo(time_zone),
+        ack_result=results["ack_result"],
+        close_result=results["close_result"],
+        time_zone=ZoneInfo(results["plant__time_zone"]),
         photos={photo.id: content for photo in photos if (content := _read_reduced_photo(photo))},
         exported_by=viewer.name,
         exported_at=now,

@@ -1,5 +1,4 @@
 from collections.abc import Iterator
-from itertools import chain
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
@@ -40,7 +39,7 @@ def generate_xlsx(table: HazardTable, *, sheet_name: str) -> Iterator[bytes]:
 
 def _write_sheet(workbook: Workbook, table: HazardTable, sheet_name: str) -> None:
     sheet = workbook.add_worksheet(sheet_name)
-    text_format = workbook.add_format({"valign": "top", "text_wrap": True})
+    text_format = workbook.add_format({"valign": "top", "align": "left", "text_wrap": True})
     time_format = workbook.add_format(
         {"valign": "top", "align": "left", "num_format": "yyyy-mm-dd hh:mm"}
     )
@@ -61,8 +60,9 @@ def _write_sheet(workbook: Workbook, table: HazardTable, sheet_name: str) -> Non
     sheet.set_row(0, HEADER_HEIGHT)
     sheet.write_row(0, 0, table.titles, workbook.add_format(HEADER_FORMAT))
 
+    rows = (row for batch in table.read_batches() for row in zip(*batch, strict=True))
     row_index = 0
-    for row_index, row in enumerate(chain.from_iterable(table.read_batches()), start=1):
+    for row_index, row in enumerate(rows, start=1):
         for column_index, value in enumerate(row):
             if value is not None:
                 write_cell, cell_format = column_writers[column_index]

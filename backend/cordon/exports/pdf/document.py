@@ -133,7 +133,7 @@ def _build_sla_results(record: HazardRecord) -> list[Flowable]:
 
 def _build_photo_grid(record: HazardRecord, photos: list[tuple[str, UUID]]) -> list[Flowable]:
     """`photos` holds (caption, photo id) pairs."""
-    cells = [
+    cells: list[layout.Cell] = [
         [
             create_paragraph(caption, layout.CAPTION),
             layout.create_photo(record.photos[photo_id])

@@ -20,7 +20,6 @@ EMPTY_VALUE = "–"
 
 # Event change field -> its title and the labels of its values.
 CHANGE_LABELS: dict[str, tuple[Any, labels.Labels]] = {
-    "status": (gettext_lazy("Status"), labels.STATUS_LABELS),
     "risk": (gettext_lazy("Risk"), labels.RISK_LABELS),
     "category": (gettext_lazy("Category"), labels.CATEGORY_LABELS),
     "zone": (gettext_lazy("Zone"), {}),
@@ -29,8 +28,6 @@ CHANGE_LABELS: dict[str, tuple[Any, labels.Labels]] = {
         gettext_lazy("Recurring"),
         {"true": labels.BOOLEAN_LABELS[True], "false": labels.BOOLEAN_LABELS[False]},
     ),
-    "likelihood": (gettext_lazy("Likelihood"), {}),
-    "severity": (gettext_lazy("Severity"), {}),
     "escalationLevel": (gettext_lazy("Escalation level"), {}),
     "duplicateOf": (gettext_lazy("Duplicate of"), {}),
     "timer": (
