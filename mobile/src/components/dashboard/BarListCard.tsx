@@ -50,7 +50,7 @@ export function BarListCard({ bars, emptyMessage, openList, ...card }: BarListCa
             style={styles.row}
           >
             <View style={styles.labels}>
-              <ThemedText variant="rowTitle" numberOfLines={3} style={styles.name}>
+              <ThemedText variant="rowTitle" style={styles.name}>
                 {label}
                 {detail ? (
                   <ThemedText variant="metadata" color="textMuted">{` · ${detail}`}</ThemedText>
