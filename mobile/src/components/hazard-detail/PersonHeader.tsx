@@ -26,6 +26,13 @@ export function PersonHeader({ name, subtitle, trailing }: PersonHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  text: { flex: 1 },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
+  },
+  // The trailing control wraps to its own line before the name gets narrower than this.
+  text: { flex: 1, minWidth: 100 },
 });

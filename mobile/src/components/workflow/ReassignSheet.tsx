@@ -6,7 +6,7 @@ import { LabeledButton, ModalSheet } from "@/components/ui";
 import { useReference } from "@/hooks/use-reference";
 import { assignHazardSchema } from "@/lib/hazards/schemas";
 import { LIMITS } from "@/lib/hazards/workflow";
-import { getAssigneeCandidates } from "@/lib/resolving/assignees";
+import { getAssigneeCandidates, suggestAssigneeId } from "@/lib/resolving/assignees";
 
 import { AssigneePicker } from "./AssigneePicker";
 import type { WorkflowSheetProps } from "./sheet-props";
@@ -19,7 +19,7 @@ export function ReassignSheet({ hazard, onClose }: WorkflowSheetProps) {
   const { saveChange } = useSaveChange(hazard, { onSaved: onClose });
   const candidates = getAssigneeCandidates(reference, hazard.zoneId, hazard.assigneeId);
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: { assigneeId: "", note: "" },
+    defaultValues: { assigneeId: suggestAssigneeId(candidates.users) ?? "", note: "" },
     resolver: zodResolver(assignHazardSchema),
   });
   const submitForm = handleSubmit((payload) => saveChange({ type: "assign_hazard", payload }));

@@ -32,7 +32,7 @@ export function getAssigneeCandidates(
 /** The first candidate who responded, else the only candidate, else nobody. */
 export function suggestAssigneeId(
   candidates: readonly ReferenceUser[],
-  responderIds: readonly (string | null)[],
+  responderIds: readonly (string | null)[] = [],
 ): string | undefined {
   const candidateIds = candidates.map(({ id }) => id);
   const responderId = responderIds.find((id) => id !== null && candidateIds.includes(id));
