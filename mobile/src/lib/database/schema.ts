@@ -14,6 +14,8 @@ export const hazards = sqliteTable(
     revision: integer(),
     /** Set when a full pull starts. Rows that it has not replaced by its end are deleted. */
     isStale: integer({ mode: "boolean" }).notNull().default(false),
+    /** Set for a report that was made on this phone, which therefore has its photo files. */
+    isReportedHere: integer({ mode: "boolean" }).notNull().default(false),
     data: text({ mode: "json" }).$type<StoredHazard>().notNull(),
   },
   (table) => [index("hazards_is_stale").on(table.isStale)],

@@ -100,7 +100,7 @@ export async function storeServerHazards(
 export async function storeUnsentHazard(executor: Executor, hazard: StoredHazard): Promise<void> {
   await executor
     .insert(hazards)
-    .values({ id: hazard.id, data: hazard })
+    .values({ id: hazard.id, isReportedHere: true, data: hazard })
     .onConflictDoUpdate({ target: hazards.id, set: { data: hazard } });
 }
 

@@ -3,7 +3,7 @@ import { and, eq, inArray, min } from "drizzle-orm";
 import { unwrapResponse } from "@/lib/api/client";
 import { ApiError } from "@/lib/api/errors";
 import type { Executor } from "@/lib/database/database";
-import { hazards, listItems, outbox, photoUploads } from "@/lib/database/schema";
+import { hazards, outbox, photoUploads } from "@/lib/database/schema";
 import { deleteHazards, updateListRows } from "@/lib/hazards/hazard-store";
 import type { StoredHazard } from "@/lib/hazards/types";
 
@@ -24,14 +24,16 @@ async function isAbsentFromServer({ api }: SyncContext, hazardId: string): Promi
   }
 }
 
-/** A reporter can always open their own report, so a 404 means that a restored backup lacks it. */
+/**
+ * A reporter can always open their own report, so a 404 means that a restored backup lacks it.
+ * Only the phone that made a report resends it: the user's other phones would duplicate it.
+ */
 async function findLostReports(context: SyncContext): Promise<StoredHazard[]> {
   const rows = await context.database.read((executor) =>
     executor
       .select({ data: hazards.data })
       .from(hazards)
-      .innerJoin(listItems, eq(listItems.id, hazards.id))
-      .where(and(isStale, eq(listItems.reporterId, context.viewerStore.getState().user.id))),
+      .where(and(isStale, eq(hazards.isReportedHere, true))),
   );
   const lostReports: StoredHazard[] = [];
   for (const { data: hazard } of rows) {

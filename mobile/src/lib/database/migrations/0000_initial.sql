@@ -7,6 +7,7 @@ CREATE TABLE `hazards` (
 	`id` text PRIMARY KEY NOT NULL,
 	`revision` integer,
 	`is_stale` integer DEFAULT false NOT NULL,
+	`is_reported_here` integer DEFAULT false NOT NULL,
 	`data` text NOT NULL
 );
 --> statement-breakpoint
