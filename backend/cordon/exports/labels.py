@@ -59,3 +59,4 @@ EVENT_LABELS: Labels = {
     EventType.ESCALATED: _("Escalated"),
 }
 ANONYMOUS_LABEL = _("Anonymous")
+RECORD_TITLE = _("Hazard record")

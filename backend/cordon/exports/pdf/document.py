@@ -31,7 +31,7 @@ def render_record(record: HazardRecord) -> bytes:
         rightMargin=layout.MARGIN,
         topMargin=layout.MARGIN,
         bottomMargin=layout.MARGIN,
-        title=f"{record.hazard['refNo']} · {_('Hazard record')}",
+        title=f"{record.hazard['refNo']} · {labels.RECORD_TITLE}",
         author="Cordon",
     )
 
@@ -96,7 +96,7 @@ def _build_summary(record: HazardRecord) -> list[Flowable]:
         (_("Duplicate of"), hazard["duplicateOfRefNo"]),
     ]
     return [
-        create_paragraph(f"Cordon · {_('Hazard record')}", layout.EYEBROW),
+        create_paragraph(f"Cordon · {labels.RECORD_TITLE}", layout.EYEBROW),
         create_paragraph(hazard["refNo"], layout.TITLE),
         create_paragraph(hazard["description"], layout.LEAD),
         _build_facts(facts),
