@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { colors, radii, shadows, sizes, spacing } from "@/theme";
@@ -23,8 +23,20 @@ export function SegmentedTabs<Value extends string>({
   value,
   onChange,
 }: SegmentedTabsProps<Value>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [offsets, setOffsets] = useState<Partial<Record<Value, number>>>({});
+  const selectedOffset = offsets[value];
+
+  // Brings the selected segment into view when the segments overflow.
+  useEffect(() => {
+    if (selectedOffset !== undefined) {
+      scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - sizes.touchTarget) });
+    }
+  }, [selectedOffset]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="tablist"
       keyboardShouldPersistTaps="handled"
@@ -40,6 +52,9 @@ export function SegmentedTabs<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsets((current) => ({ ...current, [option.value]: layout.x }))
+            }
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
