@@ -1,25 +1,52 @@
+"""Bulk writes through COPY. At 20,000 rows, the ORM's bulk methods spend seconds quoting values."""
+
 from collections.abc import Sequence
-from typing import TypeVar
+from typing import Any
 
 from django.db import DEFAULT_DB_ALIAS, connections, models
 
-ModelT = TypeVar("ModelT", bound=models.Model)
-
-UPSERT_BATCH_SIZE = 2_000
+STAGING_TABLE = "staged_rows"
 
 
-def insert_rows(model: type[ModelT], instances: Sequence[ModelT]) -> None:
-    """Insert with COPY: for a large import, bulk_create spends seconds quoting values.
+def insert_rows(model: type[models.Model], instances: Sequence[models.Model]) -> None:
+    """An id that the database generates is not set on `instances`."""
+    if instances:
+        fields = [field for field in model._meta.concrete_fields if field != model._meta.auto_field]
+        _copy_rows(model._meta.db_table, fields, instances)
 
-    An id that the database generates is not set on `instances`.
-    """
+
+def update_rows(
+    model: type[models.Model], instances: Sequence[models.Model], field_names: list[str]
+) -> None:
+    """Store `field_names` of existing rows. It must run inside a transaction."""
     if not instances:
         return
+    table = model._meta.db_table
+    fields = [field for field in model._meta.concrete_fields if field.name in field_names]
+    staged_fields = [model._meta.pk, *fields]
+    assignments = ", ".join(f'"{field.column}" = staged."{field.column}"' for field in fields)
+    with connections[DEFAULT_DB_ALIAS].cursor() as cursor:
+        cursor.execute(
+            f"CREATE TEMPORARY TABLE {STAGING_TABLE} AS "
+            f"SELECT {_format_columns(staged_fields)} FROM {table} WITH NO DATA"
+        )
+        _copy_rows(STAGING_TABLE, staged_fields, instances)
+        cursor.execute(
+            f"UPDATE {table} SET {assignments} FROM {STAGING_TABLE} staged "
+            f"WHERE {table}.id = staged.id"
+        )
+        cursor.execute(f"DROP TABLE {STAGING_TABLE}")
+
+
+def _format_columns(fields: Sequence["models.Field[Any, Any]"]) -> str:
+    return ", ".join(f'"{field.column}"' for field in fields)
+
+
+def _copy_rows(
+    table: str, fields: Sequence["models.Field[Any, Any]"], instances: Sequence[models.Model]
+) -> None:
     connection = connections[DEFAULT_DB_ALIAS]
-    quote_name = connection.ops.quote_name
-    fields = [field for field in model._meta.concrete_fields if field != model._meta.auto_field]
-    columns = ", ".join(quote_name(str(field.column)) for field in fields)
-    statement = f"COPY {quote_name(model._meta.db_table)} ({columns}) FROM STDIN"
+    statement = f"COPY {table} ({_format_columns(fields)}) FROM STDIN"
     with connection.cursor() as cursor, cursor.copy(statement) as copy:
         for instance in instances:
             copy.write_row(
@@ -28,14 +55,3 @@ def insert_rows(model: type[ModelT], instances: Sequence[ModelT]) -> None:
                     for field in fields
                 ]
             )
-
-
-def update_rows(model: type[ModelT], instances: Sequence[ModelT], field_names: list[str]) -> None:
-    """Update existing rows with an upsert, which unlike bulk_update builds no CASE per value."""
-    model._default_manager.bulk_create(
-        instances,
-        batch_size=UPSERT_BATCH_SIZE,
-        update_conflicts=True,
-        unique_fields=["id"],
-        update_fields=field_names,
-    )

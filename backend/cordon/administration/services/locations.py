@@ -1,4 +1,4 @@
-from typing import Any
+from typing import Any, cast
 from uuid import UUID
 
 from django.db.models import ProtectedError, QuerySet
@@ -115,8 +115,7 @@ def describe_location_change(
 
 
 def _get_location(model: type[Location], location_id: UUID) -> Location:
-    location: Location = get_object_or_404(model, id=location_id)
-    return location
+    return cast(Location, get_object_or_404(model, id=location_id))
 
 
 def _save_location(
@@ -150,7 +149,7 @@ def _set_in_charges(zone: Zone, user_ids: set[UUID]) -> None:
     assignees = zone.plant.members.filter(is_active=True, roles__contains=[Role.ASSIGNEE])
     if assignees.filter(id__in=added_ids).count() != len(added_ids):
         raise RuleViolationError(ErrorCode.IN_CHARGE_NOT_ELIGIBLE, "inChargeUserIds")
-    zone.in_charges.set(user_ids)
+    zone.in_charges.set(User.objects.filter(id__in=user_ids))
 
 
 def _create_full_snapshot(location: Location) -> Snapshot:

@@ -69,7 +69,7 @@ def load_directory(users: QuerySet[User]) -> Directory:
     return Directory(
         users=_load_user_records(users),
         plant_names=dict(Plant.objects.values_list("id", "name")),
-        zones={zone_id: ZoneRecord(*values) for zone_id, *values in zone_rows},
+        zones={row[0]: ZoneRecord(*row[1:]) for row in zone_rows},
     )
 
 

@@ -40,7 +40,7 @@ def create_user(*, actor: User | None, values: dict[str, Any]) -> UUID:
     """`values` holds UserRecord fields."""
     user = UserRecord(**values)
     with lock_administration():
-        directory = load_directory(User.objects.filter(id=user.hod_id))
+        directory = _load_directory_of(user.hod_id)
         _save_user(UserChange(None, user), directory, actor)
     return user.id
 
@@ -48,8 +48,7 @@ def create_user(*, actor: User | None, values: dict[str, Any]) -> UUID:
 def update_user(*, actor: User | None, user_id: UUID, values: dict[str, Any]) -> None:
     with lock_administration():
         user = get_object_or_404(User, id=user_id)
-        related_ids = {user.id, user.hod_id, values.get("hod_id")} - {None}
-        directory = load_directory(User.objects.filter(id__in=related_ids))
+        directory = _load_directory_of(user.id, user.hod_id, values.get("hod_id"))
         old = directory.users[user_id]
         _save_user(UserChange(old, replace(old, **values)), directory, actor)
 
@@ -85,6 +84,10 @@ def delete_user(*, actor: User, user_id: UUID) -> None:
         close_user_sockets(user_id)
 
 
+def _load_directory_of(*user_ids: UUID | None) -> Directory:
+    return load_directory(User.objects.filter(id__in=list(filter(None, user_ids))))
+
+
 def _save_user(change: UserChange, directory: Directory, actor: User | None) -> None:
     if User.objects.filter(email=change.new.email).exclude(id=change.new.id).exists():
         raise RuleViolationError(ErrorCode.EMAIL_TAKEN, "email")
@@ -103,8 +106,7 @@ def store_users(changes: list[UserChange]) -> None:
     """Write validated `changes` in bulk. Call it last: it may take the sync counter's lock."""
     updates = [(old, new) for old, new in changes if old]
     insert_rows(User, [_build_user(new) for old, new in changes if old is None])
-    # Listing email, a unique column, would lock each row against hazards' foreign key checks.
-    field_names = ["name", "phone", "roles", "hod", "is_active"]
+    field_names = ["name", "email", "phone", "roles", "hod", "is_active"]
     update_rows(User, [_build_user(new) for _, new in updates], field_names)
     _replace_links(Plant.members.through, "plant_id", changes, lambda user: user.plant_ids)
     _replace_links(Zone.in_charges.through, "zone_id", changes, lambda user: user.zone_ids)
@@ -113,8 +115,6 @@ def store_users(changes: list[UserChange]) -> None:
         user_ids=[old.id for old, new in updates if old.is_active and not new.is_active]
     )
     for old, new in updates:
-        if old.email != new.email:
-            User.objects.filter(id=new.id).update(email=new.email)
         if (old.is_active, old.roles, old.plant_ids) != (new.is_active, new.roles, new.plant_ids):
             close_user_sockets(new.id)
     resend_hazards_naming_users([old.id for old, new in updates if old.name != new.name])

@@ -28,6 +28,16 @@ def test_second_import_changes_nothing(zone):
     assert (result.changes, result.unchanged_count) == ([], 2)
 
 
+def test_import_updates_each_user_with_own_values(zone):
+    import_content("users", USERS_CSV)
+
+    import_content(
+        "users", "Name,Email,Phone\nLuis,luis@example.test,111\nHana,hana@example.test,222"
+    )
+
+    assert dict(User.objects.values_list("name", "phone")) == {"Luis": "111", "Hana": "222"}
+
+
 def test_preview_stores_nothing(zone):
     result = import_content("users", USERS_CSV, is_preview=True)
 
