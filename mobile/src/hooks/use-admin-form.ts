@@ -15,7 +15,7 @@ const FORMAT_CODES_BY_FIELD: Record<string, string> = {
 
 interface AdminFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
-  defaultValues: DefaultValues<Input>;
+  defaultValues: NoInfer<DefaultValues<Input>>;
   save: (values: Output) => Promise<void>;
 }
 

@@ -1,4 +1,4 @@
-import { getLocales } from "expo-localization";
+import { useLocales } from "expo-localization";
 import Printer from "lucide-react-native/icons/printer";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,10 +11,6 @@ import { ErrorBanner } from "./ErrorBanner";
 const PAPERS: Paper[] = ["a4", "letter"];
 const LETTER_REGION_CODES = ["US", "CA", "MX", "CL", "CO", "PH"];
 
-function getDefaultPaper(): Paper {
-  return LETTER_REGION_CODES.includes(getLocales()[0].regionCode ?? "") ? "letter" : "a4";
-}
-
 interface PrintSheetProps {
   target: LabelTarget;
   name: string;
@@ -23,7 +19,8 @@ interface PrintSheetProps {
 
 export function PrintSheet({ target, name, onClose }: PrintSheetProps): ReactElement {
   const { t } = useTranslation("admin");
-  const [paper, setPaper] = useState(getDefaultPaper);
+  const isLetterRegion = LETTER_REGION_CODES.includes(useLocales()[0].regionCode ?? "");
+  const [paper, setPaper] = useState<Paper>(isLetterRegion ? "letter" : "a4");
   const labels = useOutputLabels(target);
 
   function getButtonProps(output: "print" | "share") {

@@ -60,7 +60,7 @@ export function UserSheet({
       title={t(user ? "user.edit" : "user.add")}
       onClose={onClose}
       {...sheetProps}
-      // The roles end a long form, so their error appears beside the Save button.
+      // The roles can be scrolled out of view, so their error appears beside the Save button.
       error={sheetProps.error ?? rolesState.error?.message}
     >
       <ControlledField
@@ -86,6 +86,18 @@ export function UserSheet({
         hint={t("user.phoneHint")}
         inputMode="tel"
       />
+      <FieldFrame label={t("fields.roles")}>
+        {ROLES.map((role) => (
+          <OptionRow
+            key={role}
+            role="checkbox"
+            title={t(`common:role.${role}`)}
+            subtitle={t(`roleHints.${role}`)}
+            selected={roles.value.includes(role)}
+            onPress={() => roles.onChange(toggleRole(roles.value, role))}
+          />
+        ))}
+      </FieldFrame>
       <FieldFrame
         label={t("fields.plants")}
         hint={
@@ -104,18 +116,6 @@ export function UserSheet({
             />
           ))}
         </ChipRow>
-      </FieldFrame>
-      <FieldFrame label={t("fields.roles")}>
-        {ROLES.map((role) => (
-          <OptionRow
-            key={role}
-            role="checkbox"
-            title={t(`common:role.${role}`)}
-            subtitle={t(`roleHints.${role}`)}
-            selected={roles.value.includes(role)}
-            onPress={() => roles.onChange(toggleRole(roles.value, role))}
-          />
-        ))}
       </FieldFrame>
     </FormSheet>
   );
