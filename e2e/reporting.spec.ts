@@ -116,6 +116,7 @@ test("a mark drawn on a photo is in the pixels of the uploaded JPEG", async ({
   // An arrow points at the tapped position, here the centre of the photo.
   await page.getByRole("img", { name: "Photo to draw on" }).click();
   await getButton(device, "Done").click();
+  await expect(page.getByRole("heading", { name: "Mark up photo" })).toBeHidden();
   await submitReport(device);
 
   await expect

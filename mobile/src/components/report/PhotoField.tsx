@@ -96,29 +96,26 @@ export function PhotoField({
             </View>
           ))}
           {isAttaching ? (
-            <View style={[styles.cell, styles.growingCell]}>
+            <View style={styles.cell}>
               <View style={styles.addTile}>
                 <ActivityIndicator aria-label={t("photos.attaching")} color={colors.primary700} />
               </View>
             </View>
           ) : null}
           {remainingCount > 0 && !isAttaching ? (
-            <>
-              <View style={[styles.cell, styles.growingCell]}>
-                <AddPhotoTile
-                  icon={Camera}
-                  label={t("photos.camera")}
-                  onPress={() => pickPhotos("camera")}
-                />
-              </View>
-              <View style={[styles.cell, styles.growingCell]}>
-                <AddPhotoTile
-                  icon={ImageIcon}
-                  label={t("photos.gallery")}
-                  onPress={() => pickPhotos("gallery")}
-                />
-              </View>
-            </>
+            <View style={[styles.cell, styles.addCell]}>
+              <AddPhotoTile
+                icon={Camera}
+                label={t("photos.camera")}
+                onPress={() => pickPhotos("camera")}
+              />
+
+              <AddPhotoTile
+                icon={ImageIcon}
+                label={t("photos.gallery")}
+                onPress={() => pickPhotos("gallery")}
+              />
+            </View>
           ) : null}
         </View>
       </FieldFrame>
@@ -162,7 +159,7 @@ const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
   cell: { width: "33.33%", minHeight: 104, padding: spacing.xs },
-  growingCell: { flexGrow: 1 },
+  addCell: { width: "66.66%", flexGrow: 1, flexDirection: "row", gap: spacing.sm },
   addTile: {
     flex: 1,
     alignItems: "center",
