@@ -64,7 +64,7 @@ CSRF_COOKIE_SECURE = True
 
 DATABASES: dict[str, dict[str, Any]] = {"default": env.db_url("DATABASE_URL")}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
-# The queries are short, so JIT compilation and the search for a join order cost more than they save.
+# The queries are short, so JIT compilation and join reordering cost more than they save.
 DATABASES["default"].setdefault("OPTIONS", {}).setdefault(
     "options", "-c jit=off -c join_collapse_limit=1 -c random_page_cost=1.1"
 )
