@@ -8,6 +8,7 @@ from typing import Literal
 from django.db import transaction
 from django.utils import timezone
 
+from cordon.notifications.locking import lock_notifications
 from cordon.notifications.models import Notification
 
 logger = logging.getLogger(__name__)
@@ -30,37 +31,38 @@ def deliver_due_notifications(*, due_field: DueField, send_batch: BatchSender) -
     if not batch:
         return False
     failed_ids = send_batch([row for row in batch if row.user.is_active])
-
-    sent_ids = [row.id for row in batch if row.id not in failed_ids]
-    Notification.objects.filter(id__in=sent_ids).update(**{due_field: None})
-    schedule_retries([row for row in batch if row.id in failed_ids], due_field)
-    return len(batch) == BATCH_SIZE and bool(sent_ids)
+    record_results(batch, failed_ids, due_field)
+    return len(batch) == BATCH_SIZE and len(failed_ids) < len(batch)
 
 
 @transaction.atomic
 def claim_batch(due_field: DueField) -> list[Notification]:
     now = timezone.now()
-    batch = list(
-        Notification.objects.filter(**{f"{due_field}__lte": now})
-        .select_related("user")
-        .select_for_update(of=["self"], no_key=True, skip_locked=True)
-        # Newest first: a new High report does not wait behind the backlog of an outage.
-        .order_by(f"-{due_field}")[:BATCH_SIZE]
-    )
-    Notification.objects.filter(id__in=[row.id for row in batch]).update(
-        **{due_field: now + CLAIM_TIMEOUT}
-    )
-    return sorted(batch, key=lambda row: row.id)
+    due = Notification.objects.filter(**{f"{due_field}__lte": now})
+    # Newest first: a new High report does not wait behind the backlog of an outage.
+    newest_ids = list(due.order_by(f"-{due_field}").values_list("id", flat=True)[:BATCH_SIZE])
+    # The lock checks the due time again, which drops the rows that another worker just claimed.
+    claimed = Notification.objects.filter(id__in=lock_notifications(due.filter(id__in=newest_ids)))
+    claimed.update(**{due_field: now + CLAIM_TIMEOUT})
+    return list(claimed.select_related("user").order_by("id"))
 
 
-def schedule_retries(notifications: Sequence[Notification], due_field: DueField) -> None:
+@transaction.atomic
+def record_results(
+    batch: Sequence[Notification], failed_ids: set[int], due_field: DueField
+) -> None:
+    rows = Notification.objects.filter(id__in=[notification.id for notification in batch])
+    lock_notifications(rows)
+    rows.exclude(id__in=failed_ids).update(**{due_field: None})
+
     now = timezone.now()
-    for notification in notifications:
+    failed = [notification for notification in batch if notification.id in failed_ids]
+    for notification in failed:
         retry_at = compute_retry_time(created_at=notification.created_at, now=now)
         if retry_at is None:
             logger.error("Stopped retrying %s of notification %s", due_field, notification.id)
         setattr(notification, due_field, retry_at)
-    Notification.objects.bulk_update(notifications, [due_field])
+    Notification.objects.bulk_update(failed, [due_field])
 
 
 def compute_retry_time(*, created_at: datetime, now: datetime) -> datetime | None:

@@ -2,9 +2,11 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
+from django.db import transaction
 from django.utils import timezone
 
 from cordon.common.bulk import copy_rows, encode_json
+from cordon.notifications.locking import lock_notifications
 from cordon.notifications.models import Notification
 from cordon.notifications.publisher import publish_on_commit
 from cordon.notifications.push.gateway import get_push_gateway
@@ -52,6 +54,7 @@ def create_notifications(drafts: Sequence[NotificationDraft]) -> None:
     broadcast_notifications_change(user_ids)
 
 
+@transaction.atomic
 def mark_notifications_read(
     *, user_id: UUID, ids: Collection[int] = (), up_to_id: int | None = None
 ) -> None:
@@ -60,5 +63,5 @@ def mark_notifications_read(
     selected = unread.filter(id__in=ids)
     if up_to_id is not None:
         selected |= unread.filter(id__lte=up_to_id)
-    if selected.update(is_read=True):
+    if Notification.objects.filter(id__in=lock_notifications(selected)).update(is_read=True):
         broadcast_notifications_change([user_id])

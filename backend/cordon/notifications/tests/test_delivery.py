@@ -1,6 +1,9 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
+from cordon_dev.deployment.waiting import wait_until
+from django.db import connection, transaction
 from django.utils import timezone
 
 from cordon.accounts.tests.factories import UserFactory
@@ -91,3 +94,31 @@ def test_retries_stop_after_three_days():
     now = timezone.now()
 
     assert delivery.compute_retry_time(created_at=now - timedelta(hours=73), now=now) is None
+
+
+def claim_on_own_connection(due_field):
+    try:
+        return delivery.claim_batch(due_field)
+    finally:
+        connection.close()
+
+
+def is_blocking_another_connection():
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
+        return cursor.rowcount > 0
+
+
+@pytest.mark.django_db(transaction=True)
+@pytest.mark.parametrize(
+    ("first_due_field", "expected_count"), [("email_due_at", 1), ("push_due_at", 0)]
+)
+def test_push_claim_during_another_claim(first_due_field, expected_count):
+    NotificationFactory(push_due_at=timezone.now(), email_due_at=timezone.now())
+
+    with ThreadPoolExecutor(1) as executor, transaction.atomic():
+        delivery.claim_batch(first_due_field)
+        push_claim = executor.submit(claim_on_own_connection, "push_due_at")
+        wait_until(lambda: push_claim.done() or is_blocking_another_connection(), "the push claim")
+
+    assert len(push_claim.result()) == expected_count
