@@ -1,4 +1,4 @@
-// Serves the API for the end-to-end tests, on a new database without sample data.
+// Serves the API for the end-to-end tests on a new database, seeded only if E2E_SEED_DATABASE=1.
 import { execFileSync } from "node:child_process";
 
 import { buildDatabaseUrl } from "../../dev/scripts/database-url";
@@ -13,5 +13,6 @@ function runCommand(...commandArguments: string[]): void {
   execFileSync(python, [DEV_MANAGE_SCRIPT, ...commandArguments], { env, stdio: "inherit" });
 }
 
-runCommand("prepare_database", "--recreate", "--no-seed");
+const seedOptions = process.env.E2E_SEED_DATABASE === "1" ? [] : ["--no-seed"];
+runCommand("prepare_database", "--recreate", ...seedOptions);
 runCommand("serve", `--port=${API_PORT}`);
