@@ -5,6 +5,7 @@ from datetime import timedelta
 from django.conf import settings
 from django.core.mail import send_mail
 from django.db.models import F
+from django.template.loader import render_to_string
 from django.utils import timezone, translation
 from django.utils.crypto import salted_hmac
 from django.utils.translation import gettext
@@ -61,19 +62,19 @@ def verify_sign_in_code(*, email: str, code: str) -> User:
 
 
 def hash_code(*, user: User, code: str) -> str:
-    return salted_hmac(f"sign-in-code:{user.auth_id}", code, algorithm="sha256").hexdigest()
+    """The salt is the address, so a code stops working when an admin corrects that address."""
+    return salted_hmac(f"sign-in-code:{user.email}", code, algorithm="sha256").hexdigest()
 
 
 def send_code_email(*, user: User, code: str) -> None:
     """Send within the request: the user is waiting, and sign-in must not depend on the broker."""
     with translation.override(user.language):
         subject = gettext("%(code)s is your Cordon sign-in code") % {"code": code}
-        body = gettext(
-            "Your Cordon sign-in code is %(code)s.\n\n"
-            "It works once, for 10 minutes. If you did not ask for it, ignore this email."
-        ) % {"code": code}
+        context = {"language": user.language, "subject": subject, "code": code}
+        text = render_to_string("mail/sign_in_code.txt", context)
+        html = render_to_string("mail/sign_in_code.html", context)
     try:
-        send_mail(subject, body, from_email=None, recipient_list=[user.email])
+        send_mail(subject, text, from_email=None, recipient_list=[user.email], html_message=html)
     except OSError as error:
         logger.error("Sign-in email for user_id=%s failed: %s", user.id, type(error).__name__)
         raise MailUnavailableError from error

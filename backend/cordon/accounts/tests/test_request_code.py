@@ -45,6 +45,21 @@ def test_code_is_stored_hashed(request_code):
     assert SignInCode.objects.get().code_hash != code
 
 
+def test_html_part_shows_the_code(request_code, mailoutbox):
+    code = request_code()
+
+    [html_part] = mailoutbox[0].alternatives
+    assert f">{code}<" in html_part.content
+
+
+def test_email_is_in_the_users_language(api_client, mailoutbox):
+    api_client.post(URL, {"email": UserFactory(language="es").email})
+
+    [message] = mailoutbox
+    assert "Sirve una sola vez" in message.body
+    assert "Sirve una sola vez" in message.alternatives[0].content
+
+
 def test_smtp_failure_answers_503(api_client, user):
     with patch("django.core.mail.EmailMessage.send", side_effect=ConnectionRefusedError):
         response = api_client.post(URL, {"email": user.email})

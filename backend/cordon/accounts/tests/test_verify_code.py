@@ -67,3 +67,13 @@ def test_user_deactivated_after_the_request_is_not_authorized(user, request_code
     user.save()
 
     assert verify_code(code).status_code == 403
+
+
+def test_code_sent_to_a_replaced_address_is_refused(api_client, user, request_code):
+    code = request_code()
+    user.email = "corrected@example.test"
+    user.save()
+
+    response = api_client.post("/auth/verify-code", {"email": user.email, "code": code})
+
+    assert response.status_code == 401
