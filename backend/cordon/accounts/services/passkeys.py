@@ -29,6 +29,8 @@ from cordon.accounts.models import Passkey, PasskeyChallenge, User
 from cordon.accounts.selectors import get_active_user
 
 CHALLENGE_LIFETIME = timedelta(minutes=5)
+# The limit of the WebAuthn specification, which py_webauthn does not check.
+MAX_CREDENTIAL_ID_BYTES = 1023
 # py_webauthn lets built-in errors through when a credential's base64url or CBOR is malformed.
 VERIFICATION_ERRORS = (WebAuthnException, ValueError, LookupError, TypeError)
 
@@ -74,6 +76,8 @@ def finish_registration(
         )
     except VERIFICATION_ERRORS as error:
         raise InvalidPasskeyError from error
+    if len(verification.credential_id) > MAX_CREDENTIAL_ID_BYTES:
+        raise InvalidPasskeyError(f"credential.id must not exceed {MAX_CREDENTIAL_ID_BYTES} bytes.")
     try:
         with transaction.atomic():
             return user.passkeys.create(

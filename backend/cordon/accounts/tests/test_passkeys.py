@@ -1,3 +1,4 @@
+import secrets
 from datetime import timedelta
 
 import pytest
@@ -57,6 +58,14 @@ def test_registration_refuses_another_users_challenge(user_client, create_client
     registration = build_registration(user_client, authenticator)
 
     response = create_client(UserFactory()).post(REGISTER_URL, registration)
+
+    assert get_error_code(response) == "invalid_passkey"
+
+
+def test_oversized_credential_id_is_refused(user_client, authenticator):
+    authenticator.credential_id = secrets.token_bytes(4096)
+
+    response = user_client.post(REGISTER_URL, build_registration(user_client, authenticator))
 
     assert get_error_code(response) == "invalid_passkey"
 
