@@ -26,7 +26,7 @@ CORS_ALLOW_HEADERS = ["authorization", "content-type", "if-none-match", "cache-c
 CORS_EXPOSE_HEADERS = ["etag", "content-disposition", "retry-after"]
 PASSKEY_WEB_ORIGINS = ["http://localhost:8081", "http://localhost:8181"]
 
-CELERY_BROKER_URL = "memory://"
+CELERY_BROKER_URL = "memory://localhost"
 CELERY_TASK_ALWAYS_EAGER = True
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 EMAIL_BACKEND = "cordon_dev.mail.RecordingEmailBackend"
