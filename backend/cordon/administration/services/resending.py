@@ -7,11 +7,12 @@ from uuid import UUID
 
 from django.db.models import Q
 
-from cordon.hazards.change_counter import mark_hazards_changed
 from cordon.hazards.choices import OPEN_STATUSES
+from cordon.hazards.conditions import IS_OPEN
 from cordon.hazards.models import Comment, Event, Hazard
+from cordon.hazards.services.locking import lock_hazards, lock_zones
+from cordon.hazards.services.publishing import publish_hazards
 from cordon.locations.models import Area, Plant, Zone
-from cordon.notifications.sockets import broadcast_change
 
 
 def resend_hazards_at_location(location: Plant | Area | Zone) -> None:
@@ -38,11 +39,6 @@ def resend_hazards_naming_users(user_ids: list[UUID]) -> None:
 
 
 def _resend_open_hazards(condition: Q) -> None:
-    rows = list(
-        Hazard.objects.filter(condition, status__in=OPEN_STATUSES)
-        .select_for_update(no_key=True)
-        .order_by("id")
-        .values_list("id", "plant_id")
-    )
-    broadcast_change(plant_ids={plant_id for _, plant_id in rows})
-    mark_hazards_changed([hazard_id for hazard_id, _ in rows])
+    hazards = Hazard.objects.filter(condition, IS_OPEN)
+    lock_zones(hazards.values_list("zone_id", flat=True))
+    publish_hazards(lock_hazards(hazards))
