@@ -29,6 +29,7 @@ from cordon.administration.services.user_records import (
     removes_last_admin,
 )
 from cordon.locations.models import Plant, Zone
+from cordon.notifications.models import Device
 from cordon.notifications.sockets import close_user_sockets
 
 
@@ -111,9 +112,10 @@ def store_users(changes: list[UserChange]) -> None:
     _replace_links(Plant.members.through, "plant_id", changes, lambda user: user.plant_ids)
     _replace_links(Zone.in_charges.through, "zone_id", changes, lambda user: user.zone_ids)
 
-    revoke_sessions(
-        user_ids=[old.id for old, new in updates if old.is_active and not new.is_active]
-    )
+    deactivated_ids = [old.id for old, new in updates if old.is_active and not new.is_active]
+    revoke_sessions(user_ids=deactivated_ids)
+    # The phone of an inactive user cannot unregister itself when it signs out.
+    Device.objects.filter(user_id__in=deactivated_ids).delete()
     for old, new in updates:
         if (old.is_active, old.roles, old.plant_ids) != (new.is_active, new.roles, new.plant_ids):
             close_user_sockets(new.id)

@@ -8,6 +8,7 @@ from cordon.accounts.tests.factories import UserFactory
 from cordon.administration.tests.helpers import get_error_code
 from cordon.hazards.choices import Status
 from cordon.hazards.tests.factories import CommentFactory, HazardFactory
+from cordon.notifications.tests.factories import DeviceFactory
 
 USER_INPUT = {"name": "Luis Ortega", "email": "luis@example.test", "roles": ["assignee"]}
 
@@ -114,6 +115,14 @@ def test_reactivation_does_not_restore_sessions(client, api_client):
     response = api_client.post("/auth/refresh", {"refreshToken": tokens.refresh_token})
 
     assert response.status_code == 401
+
+
+def test_deactivation_unregisters_devices(client):
+    device = DeviceFactory()
+
+    client.patch(f"/admin/users/{device.user_id}", {"active": False})
+
+    assert not device.user.devices.exists()
 
 
 def test_rename_resends_open_hazards_that_name_user(client):
