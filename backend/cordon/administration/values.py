@@ -6,6 +6,7 @@ from importlib import resources
 
 from django.core.exceptions import ValidationError
 from django.core.validators import validate_email
+from django.utils.encoding import punycode
 
 from cordon.accounts.models import normalize_email
 from cordon.administration.errors import ErrorCode, InvalidValueError
@@ -33,7 +34,10 @@ def parse_email(text: str) -> str:
         raise InvalidValueError(ErrorCode.TOO_LONG, str(MAX_EMAIL_LENGTH))
     try:
         validate_email(email)
-    except ValidationError as error:
+        if not email.isascii():
+            # validate_email accepts domains that have no IDNA form, which SMTP needs.
+            punycode(email.rpartition("@")[2])
+    except (ValidationError, UnicodeError) as error:
         raise InvalidValueError(ErrorCode.INVALID_EMAIL, text) from error
     return email
 

@@ -4,8 +4,10 @@ import csv
 import io
 import zipfile
 import zlib
-from collections.abc import Iterator, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass
+from functools import partial
+from typing import Any
 from xml.etree.ElementTree import ParseError
 
 from cordon.administration.errors import (
@@ -39,10 +41,11 @@ Cells = Sequence[object]
 
 @dataclass(frozen=True)
 class Sheet:
-    """A worksheet, or a CSV file as split by one delimiter. `rows` is lazy."""
+    """A worksheet, or a CSV file as split by one delimiter."""
 
     name: str
-    rows: Iterator[Cells]
+    # Each call starts a lazy iteration at the first row.
+    read_rows: Callable[[], Iterator[Cells]]
     is_delimited: bool
 
 
@@ -55,7 +58,7 @@ def read_sheets(content: bytes) -> list[Sheet]:
         return _read_worksheets(content)
     text = _decode_text(content)
     return [
-        Sheet(delimiter, _read_csv_rows(text, delimiter), is_delimited=True)
+        Sheet(delimiter, partial(_read_csv_rows, text, delimiter), is_delimited=True)
         for delimiter in CSV_DELIMITERS
     ]
 
@@ -93,18 +96,17 @@ def _read_worksheets(content: bytes) -> list[Sheet]:
     except WORKBOOK_ERRORS as error:
         raise InvalidFileError(ErrorCode.UNREADABLE_WORKBOOK) from error
 
-    sheets = []
-    for worksheet in workbook.worksheets:
-        if worksheet.sheet_state == "visible":
-            worksheet.reset_dimensions()  # Some writers store a range smaller than the data.
-            rows = worksheet.iter_rows(max_col=MAX_COLUMN_COUNT, values_only=True)
-            sheets.append(Sheet(worksheet.title, _convert_read_errors(rows), is_delimited=False))
-    return sheets
+    return [
+        Sheet(worksheet.title, partial(_read_worksheet_rows, worksheet), is_delimited=False)
+        for worksheet in workbook.worksheets
+        if worksheet.sheet_state == "visible"
+    ]
 
 
-def _convert_read_errors(rows: Iterator[Cells]) -> Iterator[Cells]:
+def _read_worksheet_rows(worksheet: Any) -> Iterator[Cells]:
+    worksheet.reset_dimensions()  # Some writers store a range smaller than the data.
     try:
-        yield from rows
+        yield from worksheet.iter_rows(max_col=MAX_COLUMN_COUNT, values_only=True)
     except WORKBOOK_ERRORS as error:
         raise InvalidFileError(ErrorCode.UNREADABLE_WORKBOOK) from error
 

@@ -1,7 +1,7 @@
 """Finds the header row of a file and returns the rows below it, keyed by column."""
 
 import re
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass, field
 from itertools import islice
 from typing import TypeVar
@@ -71,6 +71,9 @@ class Header:
     titles: list[str]
     columns_by_index: dict[int, Column]
 
+    def count_columns(self) -> int:
+        return len(set(self.columns_by_index.values()))
+
 
 def read_table(content: bytes, columns: Sequence[Column]) -> Table:
     header = _select_header(read_sheets(content), columns)
@@ -102,19 +105,25 @@ def _select_header(sheets: list[Sheet], columns: Sequence[Column]) -> Header:
     if len(headers) > 1 and not headers[0].sheet.is_delimited:
         sheet_names = ", ".join(header.sheet.name for header in headers)
         raise InvalidFileError(ErrorCode.AMBIGUOUS_SHEET, sheet_names)
-    return max(headers, key=lambda header: len(header.columns_by_index))
+    return max(headers, key=Header.count_columns)
 
 
 def _find_header(sheet: Sheet, columns: Sequence[Column]) -> Header | None:
-    """Consume `sheet.rows` up to the first row that names every required column."""
+    """Return the row that names the most columns: a title such as "Site:" names one too."""
+    return max(_list_header_candidates(sheet, columns), key=Header.count_columns, default=None)
+
+
+def _list_header_candidates(sheet: Sheet, columns: Sequence[Column]) -> Iterator[Header]:
+    """Yield each of the first rows that names every required column."""
     columns_by_key = {
         compute_keyword_key(title): column
         for column in columns
         for title in (column.title, *column.aliases)
     }
     required_columns = {column for column in columns if column.is_required}
+    first_rows = islice(sheet.read_rows(), MAX_HEADER_ROW_NUMBER)
     try:
-        for row_number, cells in enumerate(islice(sheet.rows, MAX_HEADER_ROW_NUMBER), start=1):
+        for row_number, cells in enumerate(first_rows, start=1):
             titles = [_format_cell(cell) for cell in cells]
             keys = (compute_keyword_key(HEADER_ANNOTATION.sub("", title)) for title in titles)
             columns_by_index = {
@@ -123,12 +132,11 @@ def _find_header(sheet: Sheet, columns: Sequence[Column]) -> Header | None:
                 if key in columns_by_key
             }
             if required_columns <= set(columns_by_index.values()):
-                return Header(sheet, row_number, titles, columns_by_index)
+                yield Header(sheet, row_number, titles, columns_by_index)
     except InvalidFileError:
         # Quoted cells are a syntax error under every delimiter but the file's own.
         if not sheet.is_delimited:
             raise
-    return None
 
 
 def _check_duplicate_columns(header: Header) -> None:
@@ -144,7 +152,8 @@ def _read_rows(header: Header) -> list[Row]:
     header_cells = _select_cells(header.titles, header)
     column_count = max(index for index, title in enumerate(header.titles) if title) + 1
     rows: list[Row] = []
-    for row_number, cells in enumerate(header.sheet.rows, start=header.row_number + 1):
+    body_rows = islice(header.sheet.read_rows(), header.row_number, None)
+    for row_number, cells in enumerate(body_rows, start=header.row_number + 1):
         if not any(cells):
             continue
         row = Row(row_number, _select_cells(cells, header))

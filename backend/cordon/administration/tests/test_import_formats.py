@@ -45,6 +45,7 @@ REFUSED_FILES = {
         (3, None, "unbalanced_quotes"),
     ),
     "unquoted_comma": ("Email,Name\na@example.test,Reyes, Ana\n", (2, None, "extra_cells")),
+    "unencodable_domain": (f"Name,Email\nAna,a@{'ü危' * 30}.test", (2, "Email", "invalid_email")),
     "rounded_phone": (CSV.replace("5550100123", "9.19877E+11"), (2, "Phone", "rounded_phone")),
     "formula_error": (CSV.replace("José Peña", "#REF!"), (2, "Name", "cell_error")),
     "two_sheets": (

@@ -22,6 +22,13 @@ def test_import_builds_tree_from_repeated_names():
     }
 
 
+@pytest.mark.parametrize("title", ["Site:,Hillcrest", "Plant (March list)"])
+def test_title_that_names_a_column_is_not_the_header(title):
+    import_content("locations", f"{title}\n{LOCATIONS_CSV}")
+
+    assert Zone.objects.count() == 3
+
+
 def test_import_sets_plant_details():
     import_content("locations", LOCATIONS_CSV)
 
