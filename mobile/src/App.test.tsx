@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { useLocales } from "expo-localization";
 import { Linking } from "react-native";
 
+import { getSessionManager } from "@/lib/auth/shared-session-manager";
 import { buildHazard } from "@/testing/factories";
 import { createErrorResponse } from "@/testing/fake-api";
 import { submitOfflineReport } from "@/testing/offline-report";
@@ -71,4 +72,13 @@ test("gives the crash reporter the user's id", async () => {
   const { api, services } = await renderApp();
 
   expect(services.crashReporter.setUserId).toHaveBeenLastCalledWith(api.user.id);
+});
+
+test("stops the phone's pushes after a sign-out without a connection", async () => {
+  const { api, services } = await renderApp();
+  api.setOffline(true);
+
+  await act(() => getSessionManager(services).signOut());
+
+  expect(services.push.unregisterDevice).toHaveBeenCalledTimes(1);
 });

@@ -32,4 +32,5 @@ export const push: PushService = {
   },
 
   setBadgeCount: async () => {},
+  unregisterDevice: async () => {},
 };

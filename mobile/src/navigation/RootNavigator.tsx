@@ -7,6 +7,7 @@ import { SignedInEffects } from "@/components/app/SignedInEffects";
 import { SheetProvider } from "@/components/ui";
 import { useAuth } from "@/hooks/use-auth";
 import { useAppliedLanguage } from "@/hooks/use-language-preference";
+import { useSignedOutPushCleanup } from "@/hooks/use-signed-out-push-cleanup";
 import { ActionFormScreen } from "@/screens/ActionFormScreen";
 import { HazardDetailScreen } from "@/screens/HazardDetailScreen";
 import { HazardListScreen } from "@/screens/HazardListScreen";
@@ -55,6 +56,7 @@ function SignedInStack(): ReactElement {
 export function RootNavigator({ signInFooter }: { signInFooter?: ReactNode }): ReactElement | null {
   const { status } = useAuth();
   const isLanguageLoaded = useAppliedLanguage();
+  useSignedOutPushCleanup();
   if (status === "loading" || !isLanguageLoaded) {
     return null;
   }

@@ -18,12 +18,10 @@ export interface PushService {
   requestPermission(): Promise<PushPermission>;
   /** Rejects when the device cannot reach its push network. */
   getDeviceToken(): Promise<DeviceToken>;
-  subscribeToTokenChanges(
-    listener: (deviceToken: DeviceToken) => void,
-  ): () => void;
+  subscribeToTokenChanges(listener: (deviceToken: DeviceToken) => void): () => void;
   /** Calls `listener` once per tap, including the tap that launched the app. */
-  subscribeToTaps(
-    listener: (data: Record<string, unknown>) => void,
-  ): () => void;
+  subscribeToTaps(listener: (data: Record<string, unknown>) => void): () => void;
   setBadgeCount(count: number): Promise<void>;
+  /** Removes the delivered notifications and invalidates the token. Android rejects when offline. */
+  unregisterDevice(): Promise<void>;
 }

@@ -20,6 +20,7 @@ function createPushService(): PushService {
     subscribeToTokenChanges: jest.fn(() => () => {}),
     subscribeToTaps: jest.fn(() => () => {}),
     setBadgeCount: jest.fn(async () => {}),
+    unregisterDevice: jest.fn(async () => {}),
   };
 }
 

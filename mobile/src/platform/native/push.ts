@@ -1,12 +1,26 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
 import type { DeviceToken, PushPermission, PushService } from "../push";
 
 const URGENT_VIBRATION_PATTERN_MS = [0, 500, 200, 500, 200, 500];
+const PERMISSION_REQUESTED_KEY = "cordon.push-permission-requested";
 
-function toPermission(response: Notifications.NotificationPermissionsStatus): PushPermission {
-  return `${response.status}`;
+async function getPermission(): Promise<PushPermission> {
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  // Android 13 and newer report "denied" before the first prompt, exactly as after one refusal.
+  if (status === "denied" && canAskAgain) {
+    const wasRequested = (await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY)) !== null;
+    return wasRequested ? "denied" : "undetermined";
+  }
+  return `${status}`;
+}
+
+async function requestPermission(): Promise<PushPermission> {
+  const { status } = await Notifications.requestPermissionsAsync();
+  await AsyncStorage.setItem(PERMISSION_REQUESTED_KEY, "true");
+  return `${status}`;
 }
 
 function toDeviceToken({ type, data }: Notifications.DevicePushToken): DeviceToken {
@@ -40,8 +54,8 @@ export function createPushService(): PushService {
       }
     },
 
-    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
-    requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
+    getPermission,
+    requestPermission,
     getDeviceToken: async () => toDeviceToken(await Notifications.getDevicePushTokenAsync()),
 
     subscribeToTokenChanges(listener) {
@@ -72,7 +86,15 @@ export function createPushService(): PushService {
     },
 
     async setBadgeCount(count) {
-      await Notifications.setBadgeCountAsync(count);
+      // Android derives the badge from the tray, and a count of 0 would remove unread alerts.
+      if (Platform.OS === "ios") {
+        await Notifications.setBadgeCountAsync(count);
+      }
+    },
+
+    async unregisterDevice() {
+      await Notifications.dismissAllNotificationsAsync();
+      await Notifications.unregisterForNotificationsAsync();
     },
   };
 }
