@@ -10,7 +10,15 @@ function isConnected(state: NetworkState): boolean {
 export const network: NetworkMonitor = {
   isOnline: async () => isConnected(await getNetworkStateAsync()),
   subscribe(listener) {
-    const subscription = addNetworkStateListener((state) => listener(isConnected(state)));
+    // Android repeats the state on every change of signal strength, and each event starts a sync.
+    let lastStateKey: string | undefined;
+    const subscription = addNetworkStateListener((state) => {
+      const stateKey = `${state.type}:${state.isConnected}:${state.isInternetReachable}`;
+      if (stateKey !== lastStateKey) {
+        lastStateKey = stateKey;
+        listener(isConnected(state));
+      }
+    });
     return () => subscription.remove();
   },
 };
