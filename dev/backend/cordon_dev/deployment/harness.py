@@ -9,6 +9,7 @@ from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass, field
 from pathlib import Path
 from typing import Any
+from urllib.parse import urlsplit
 
 import httpx
 
@@ -43,6 +44,10 @@ class Deployment:
     @property
     def server_urls(self) -> list[str]:
         return [f"http://{LOOPBACK_HOST}:{port}" for port in self.server_ports]
+
+    @property
+    def database_name(self) -> str:
+        return urlsplit(self.environment["DATABASE_URL"]).path.removeprefix("/")
 
     def run_manage(self, *arguments: str) -> str:
         """Run manage.py, with cordon_dev importable, and return its standard output."""
@@ -97,8 +102,13 @@ def is_listening(server_url: str) -> bool:
 
 
 @contextmanager
-def prepare_deployment(overrides: Mapping[str, str] | None = None) -> Iterator[Deployment]:
-    """Provide a migrated empty database, an SMTP server and a relay mock, but no process."""
+def prepare_deployment(
+    overrides: Mapping[str, str] | None = None, *, template_name: str | None = None
+) -> Iterator[Deployment]:
+    """Provide a migrated database, an SMTP server and a relay mock, but no process.
+
+    The database is empty, or a copy of the database template_name.
+    """
     name = f"cordon_deployment_{secrets.token_hex(4)}"
     with ExitStack() as stack:
         directory = Path(stack.enter_context(tempfile.TemporaryDirectory(prefix=name)))
@@ -111,7 +121,9 @@ def prepare_deployment(overrides: Mapping[str, str] | None = None) -> Iterator[D
             "DJANGO_SETTINGS_MODULE": "config.settings",
             "SECRET_KEY": secrets.token_urlsafe(50),
             "PUBLIC_URL": f"http://{LOOPBACK_HOST}:{server_ports[0]}",
-            "DATABASE_URL": stack.enter_context(stores.create_temporary_database(name)),
+            "DATABASE_URL": stack.enter_context(
+                stores.create_temporary_database(name, template_name)
+            ),
             "REDIS_URL": stores.get_redis_url(),
             "REDIS_KEY_PREFIX": name,
             "EMAIL_URL": f"smtp://{LOOPBACK_HOST}:{inbox.port}",

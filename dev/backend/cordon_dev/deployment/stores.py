@@ -26,14 +26,25 @@ def build_database_url(database_name: str) -> str:
     return f"{parts.scheme}://{parts.netloc}/{database_name}{query}"
 
 
-def execute_on_database(statement: sql.SQL, database_name: str) -> None:
+def execute_on_database(statement: sql.SQL, *database_names: str) -> None:
     with psycopg.connect(build_database_url("postgres"), autocommit=True) as connection:
-        connection.execute(statement.format(sql.Identifier(database_name)))
+        connection.execute(statement.format(*map(sql.Identifier, database_names)))
+
+
+def copy_database(source_name: str, target_name: str) -> None:
+    # The default strategy would write every page of a large database to the WAL.
+    statement = sql.SQL("CREATE DATABASE {} TEMPLATE {} STRATEGY FILE_COPY")
+    execute_on_database(statement, target_name, source_name)
 
 
 @contextmanager
-def create_temporary_database(database_name: str) -> Iterator[str]:
-    execute_on_database(sql.SQL("CREATE DATABASE {}"), database_name)
+def create_temporary_database(
+    database_name: str, template_name: str | None = None
+) -> Iterator[str]:
+    if template_name:
+        copy_database(template_name, database_name)
+    else:
+        execute_on_database(sql.SQL("CREATE DATABASE {}"), database_name)
     try:
         yield build_database_url(database_name)
     finally:
