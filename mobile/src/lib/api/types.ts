@@ -12,7 +12,6 @@ export type Plant = Reference["plants"][number];
 export type Area = Reference["areas"][number];
 export type Zone = Reference["zones"][number];
 export type ReferenceUser = Reference["users"][number];
-export type SlaSetting = Reference["slaSettings"][number];
 
 export type PullResponse = Schemas["PullResponse"];
 export type PushResponse = Schemas["PushResponse"];

@@ -10,7 +10,7 @@ import { type SyncContext, writeRecords } from "@/lib/sync/context";
 import { getPhotoPath } from "./photo-files";
 
 export const PHOTO_BACKOFF: BackoffPolicy = { initialDelayMs: 30_000, maxDelayMs: 900_000 };
-export const MAX_UPLOAD_ATTEMPTS = 10;
+const MAX_UPLOAD_ATTEMPTS = 10;
 
 /** The same file would get the same answer again. */
 const REFUSAL_STATUSES = [403, 404, 409, 413, 415, 422];

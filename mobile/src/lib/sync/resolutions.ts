@@ -7,7 +7,7 @@ import { hasFailed } from "./outbox";
 
 export type Resolution = "apply_again" | "post_as_comment" | "resend_with_current_time" | "discard";
 
-export const FUTURE_TIME_CODE = "time_in_future";
+const FUTURE_TIME_CODE = "time_in_future";
 
 function canApplyAgain(entry: OutboxEntry, hazard: LocalHazard | null, user: CurrentUser): boolean {
   if (entry.type === "create_hazard") {
