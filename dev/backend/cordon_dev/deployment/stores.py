@@ -5,10 +5,15 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from urllib.parse import urlsplit
 
-import psycopg
 from psycopg import sql
 from redis import Redis
 
+from cordon_dev.databases import (
+    build_database_url,
+    copy_database,
+    create_database,
+    execute_on_database,
+)
 from cordon_dev.deployment.processes import LOOPBACK_HOST
 from cordon_dev.deployment.tcp_proxy import TcpProxy
 
@@ -19,24 +24,6 @@ def get_redis_url() -> str:
     return os.environ.get("REDIS_URL", f"redis://{LOOPBACK_HOST}:{DEFAULT_REDIS_PORT}/0")
 
 
-def build_database_url(database_name: str) -> str:
-    """Return DATABASE_URL with another database name."""
-    parts = urlsplit(os.environ.get("DATABASE_URL", "postgres:///cordon"))
-    query = f"?{parts.query}" if parts.query else ""
-    return f"{parts.scheme}://{parts.netloc}/{database_name}{query}"
-
-
-def execute_on_database(statement: sql.SQL, *database_names: str) -> None:
-    with psycopg.connect(build_database_url("postgres"), autocommit=True) as connection:
-        connection.execute(statement.format(*map(sql.Identifier, database_names)))
-
-
-def copy_database(source_name: str, target_name: str) -> None:
-    # The default strategy would write every page of a large database to the WAL.
-    statement = sql.SQL("CREATE DATABASE {} TEMPLATE {} STRATEGY FILE_COPY")
-    execute_on_database(statement, target_name, source_name)
-
-
 @contextmanager
 def create_temporary_database(
     database_name: str, template_name: str | None = None
@@ -44,7 +31,7 @@ def create_temporary_database(
     if template_name:
         copy_database(template_name, database_name)
     else:
-        execute_on_database(sql.SQL("CREATE DATABASE {}"), database_name)
+        create_database(database_name)
     try:
         yield build_database_url(database_name)
     finally:

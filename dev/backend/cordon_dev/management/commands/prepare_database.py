@@ -2,9 +2,10 @@ from typing import Any
 
 import psycopg
 from django.core.management import BaseCommand, CommandError, CommandParser, call_command
+from django.db import connection
 
 from cordon.accounts.models import User
-from cordon_dev.databases import create_database_if_absent, drop_database
+from cordon_dev.databases import create_database, drop_database, has_database
 from cordon_dev.seed import seed_database
 
 
@@ -16,10 +17,12 @@ class Command(BaseCommand):
         parser.add_argument("--no-seed", action="store_true", help="Add no sample data.")
 
     def handle(self, *args: Any, **options: Any) -> None:
+        database_name = connection.settings_dict["NAME"]
         try:
             if options["recreate"]:
-                drop_database()
-            create_database_if_absent()
+                drop_database(database_name)
+            if not has_database(database_name):
+                create_database(database_name)
         except psycopg.Error as error:
             raise CommandError(
                 "Cannot open the database. Start PostgreSQL, or set DATABASE_URL to a server and "
