@@ -1,7 +1,8 @@
 import pytest
-from cordon_dev import fake_push_gateway
 from hypothesis import HealthCheck, settings
 from rest_framework.test import APIClient
+
+from cordon_dev import fake_push_gateway
 
 settings.register_profile(
     "seeded", derandomize=True, deadline=None, suppress_health_check=[HealthCheck.too_slow]

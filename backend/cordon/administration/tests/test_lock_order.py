@@ -2,15 +2,16 @@ from concurrent.futures import ThreadPoolExecutor
 from uuid import UUID
 
 import pytest
-from cordon_dev.deployment.waiting import wait_until
 from django.db import connection, transaction
 
 from cordon.hazards.models import Hazard
 from cordon.hazards.services.locking import lock_hazards, lock_zones
 from cordon.hazards.tests.factories import HazardFactory
+from cordon_dev.deployment.waiting import wait_until
 
 COUNT_BLOCKED_SQL = """
-    SELECT count(*) FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))
+    SELECT count(*) FROM pg_locks
+    WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))
 """
 
 

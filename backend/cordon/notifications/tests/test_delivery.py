@@ -2,7 +2,6 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
-from cordon_dev.deployment.waiting import wait_until
 from django.db import connection, transaction
 from django.utils import timezone
 
@@ -11,6 +10,7 @@ from cordon.notifications import delivery, publisher
 from cordon.notifications.services import create_notifications
 from cordon.notifications.tasks import deliver_pushes
 from cordon.notifications.tests.factories import DraftFactory, NotificationFactory
+from cordon_dev.deployment.waiting import wait_until
 
 pytestmark = pytest.mark.django_db
 
