@@ -1,5 +1,7 @@
+from django.db.models import QuerySet
+
 from cordon.accounts.errors import NotAuthorizedError
-from cordon.accounts.models import User
+from cordon.accounts.models import Role, User
 
 
 def get_active_user(**lookup: object) -> User:
@@ -8,3 +10,7 @@ def get_active_user(**lookup: object) -> User:
         return User.objects.get(is_active=True, **lookup)
     except User.DoesNotExist as error:
         raise NotAuthorizedError from error
+
+
+def filter_active_admins() -> QuerySet[User]:
+    return User.objects.filter(is_active=True, roles__contains=[Role.ADMIN])

@@ -9,6 +9,7 @@ from uuid import UUID, uuid4
 from django.db.models import QuerySet
 
 from cordon.accounts.models import Role, User
+from cordon.accounts.selectors import filter_active_admins
 from cordon.administration.errors import ErrorCode
 from cordon.administration.models import AuditAction, AuditTargetType
 from cordon.administration.services.audit import (
@@ -125,10 +126,6 @@ def removes_last_admin(changes: list[UserChange]) -> bool:
     if not demoted_ids or any(new.is_active_admin for _, new in changes):
         return False
     return not filter_active_admins().exclude(id__in=demoted_ids).exists()
-
-
-def filter_active_admins() -> QuerySet[User]:
-    return User.objects.filter(is_active=True, roles__contains=[Role.ADMIN])
 
 
 def describe_user_change(change: UserChange, directory: Directory) -> RecordChange:

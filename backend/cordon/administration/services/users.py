@@ -7,6 +7,7 @@ from django.db.models import ProtectedError
 from django.shortcuts import get_object_or_404
 
 from cordon.accounts.models import Role, User
+from cordon.accounts.selectors import filter_active_admins
 from cordon.accounts.services.sessions import revoke_sessions
 from cordon.administration.errors import ErrorCode, RuleViolationError
 from cordon.administration.models import AuditAction, AuditTargetType
@@ -23,7 +24,6 @@ from cordon.administration.services.user_records import (
     UserChange,
     UserRecord,
     describe_user_change,
-    filter_active_admins,
     find_violations,
     load_directory,
     removes_last_admin,
