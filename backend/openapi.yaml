@@ -4737,6 +4737,9 @@ components:
           x-spec-enum-id: 4c37ac5506d899e4
         timeZone:
           type: string
+        utcOffsetMinutes:
+          type: integer
+          description: The current offset of timeZone.
         emergencyPhone:
           type: string
         active:
@@ -4748,6 +4751,7 @@ components:
       - name
       - timeZone
       - type
+      - utcOffsetMinutes
     ReferenceSlaSetting:
       type: object
       properties:

@@ -14,6 +14,7 @@ from cordon.hazards.models import Confirmation
 from cordon.hazards.timers import get_sla_settings
 from cordon.hazards.visibility import Scope
 from cordon.locations.models import Area, Plant, Zone
+from cordon.locations.time_zones import get_utc_offset_minutes
 
 EXCERPT_LENGTH = 80
 STAFF_ROLES = [role for role in Role.values if role != Role.REPORTER]
@@ -39,16 +40,19 @@ def get_reference(user: User) -> dict[str, Any]:
     )
     in_charge_ids = {id_ for ids in in_charge_ids_by_zone_id.values() for id_ in ids}
     return {
-        "plants": list(
-            plants.values(
-                "id",
-                "name",
-                "type",
-                timeZone=F("time_zone"),
-                emergencyPhone=F("emergency_phone"),
-                active=F("is_active"),
-            )
-        ),
+        "plants": [
+            {
+                "id": plant.id,
+                "name": plant.name,
+                "type": plant.type,
+                "timeZone": plant.time_zone,
+                # Hermes, the phone's JavaScript engine, cannot resolve IANA names reliably.
+                "utcOffsetMinutes": get_utc_offset_minutes(plant.time_zone),
+                "emergencyPhone": plant.emergency_phone,
+                "active": plant.is_active,
+            }
+            for plant in plants
+        ],
         "areas": list(areas.values("id", "name", plantId=F("plant_id"), active=F("is_active"))),
         "zones": [
             {**zone, "inChargeUserIds": in_charge_ids_by_zone_id[zone["id"]]} for zone in zone_rows

@@ -113,6 +113,7 @@ class ReferencePlantSerializer(CamelCaseSerializer):
     name = serializers.CharField()
     type = serializers.ChoiceField(PlantType.values)
     time_zone = serializers.CharField()
+    utc_offset_minutes = serializers.IntegerField(help_text="The current offset of timeZone.")
     emergency_phone = serializers.CharField(allow_blank=True)
     active = serializers.BooleanField()
 

@@ -7,9 +7,9 @@ import { ActionForm } from "@/components/workflow/ActionForm";
 import { useDraft } from "@/hooks/use-draft";
 import { useHazard } from "@/hooks/use-hazard";
 import { useReference } from "@/hooks/use-reference";
+import { getPlantDate } from "@/lib/hazards/plant-date";
 import {
   getActionDraftKey,
-  getPlantDate,
   hasActionContent,
   type ActionValues,
 } from "@/lib/resolving/action-form";
@@ -41,11 +41,13 @@ export function ActionFormScreen({ route }: RootScreenProps<"ActionForm">) {
       </ScreenLayout>
     );
   }
-  const timeZone = reference?.plants.find(({ id }) => id === hazard.plantId)?.timeZone;
+  // The server judges `completedOn` by the plant's date.
+  const plant = reference?.plants.find(({ id }) => id === hazard.plantId);
+  const utcOffsetMinutes = plant?.utcOffsetMinutes ?? -new Date().getTimezoneOffset();
   return (
     <ActionForm
       hazard={hazard}
-      today={getPlantDate(openedAt, timeZone)}
+      today={getPlantDate(openedAt, utcOffsetMinutes)}
       draft={draft}
       storeDraft={storeDraft}
     />

@@ -54,6 +54,7 @@ export function buildReference(overrides: Partial<Reference> = {}): Reference {
         name: "Riverside Plant",
         type: "plant",
         timeZone: "UTC",
+        utcOffsetMinutes: 0,
         emergencyPhone: "+1 555 0100",
         active: true,
       },

@@ -1,14 +1,12 @@
-from datetime import timedelta
 from typing import Any
-from zoneinfo import ZoneInfo
 
 from django.db.models import Count, Prefetch, Q, QuerySet
 from django.db.models.functions import Lower
-from django.utils import timezone
 
 from cordon.accounts.models import User
 from cordon.administration.values import list_time_zone_names
 from cordon.locations.models import Area, Plant, Zone
+from cordon.locations.time_zones import get_utc_offset_minutes
 
 
 def list_plants() -> QuerySet[Plant]:
@@ -40,9 +38,7 @@ def filter_active_zones() -> QuerySet[Zone]:
 
 
 def list_time_zones() -> list[dict[str, Any]]:
-    now = timezone.now()
-    offsets = {name: now.astimezone(ZoneInfo(name)).utcoffset() for name in list_time_zone_names()}
     return [
-        {"name": name, "utc_offset_minutes": (offset or timedelta()) // timedelta(minutes=1)}
-        for name, offset in offsets.items()
+        {"name": name, "utc_offset_minutes": get_utc_offset_minutes(name)}
+        for name in list_time_zone_names()
     ]

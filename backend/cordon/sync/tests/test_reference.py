@@ -24,6 +24,13 @@ def test_locations_are_those_of_the_users_plants(site):
     ]
 
 
+def test_plant_has_the_utc_offset_of_its_time_zone(site):
+    site.plant.time_zone = "Asia/Kolkata"
+    site.plant.save()
+
+    assert get_reference(site.reporter)["plants"][0]["utcOffsetMinutes"] == 330
+
+
 def test_zone_lists_its_in_charges(site):
     assert get_reference(site.reporter)["zones"][0]["inChargeUserIds"] == [str(site.assignee.id)]
 

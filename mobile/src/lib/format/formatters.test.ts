@@ -34,15 +34,15 @@ test("adds the year to a date of another year", () => {
   expect(english.formatDate("2026-12-30")).toBe("30 Dec 2026");
 });
 
-test("formats a time in the given time zone", () => {
-  expect(english.formatDateTime("2027-01-10T20:00:00Z", "Asia/Kolkata")).toBe("11 Jan, 01:30");
+test("formats a date with its time", () => {
+  expect(english.formatDateTime(new Date(2027, 0, 11, 1, 30))).toBe("11 Jan, 01:30");
 });
 
 test.each([
-  ["Asia/Kolkata", "Today"],
-  ["America/Chicago", "Yesterday"],
-])("names the day in %s as %s", (timeZone, expectedText) => {
-  expect(english.formatDayHeading("2027-01-10T20:00:00Z", timeZone)).toBe(expectedText);
+  [0, "Today"],
+  [DAY_MS, "Yesterday"],
+])("names the day %i ms ago as %s", (ageMs, expectedText) => {
+  expect(english.formatDayHeading(Date.now() - ageMs)).toBe(expectedText);
 });
 
 test("formats a percentage with the language's decimal separator", () => {

@@ -1,4 +1,3 @@
-import { TZDate } from "@date-fns/tz/date";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { enGB } from "date-fns/locale/en-GB";
@@ -14,8 +13,8 @@ import { formatDuration } from "./duration";
 /** A Date, an ISO 8601 string or milliseconds since the epoch. */
 export type DateValue = Date | string | number;
 
-/** `timeZone` is an IANA name and defaults to the device's. */
-type DateFormatter = (value: DateValue, timeZone?: string) => string;
+/** Formats in the device's time zone. */
+type DateFormatter = (value: DateValue) => string;
 
 export interface Formatters {
   /** "11 Jan", with the year when it is not the current one. */
@@ -41,29 +40,26 @@ export interface Formatters {
 
 const DATE_LOCALES = { en: enGB, es, hi };
 
-function parseDate(value: DateValue, timeZone?: string): Date {
-  const date = typeof value === "string" ? parseISO(value) : new Date(value);
-  return timeZone === undefined ? date : new TZDate(date, timeZone);
+function parseDate(value: DateValue): Date {
+  return typeof value === "string" ? parseISO(value) : new Date(value);
 }
 
-function countDaysAgo(value: DateValue, timeZone?: string): number {
-  return differenceInCalendarDays(parseDate(Date.now(), timeZone), parseDate(value, timeZone));
+function countDaysAgo(value: DateValue): number {
+  return differenceInCalendarDays(new Date(), parseDate(value));
 }
 
 export function createFormatters(language: Language, t: TFunction): Formatters {
   const numberFormat = new Intl.NumberFormat(language);
 
   function createDateFormatter(pattern: string): DateFormatter {
-    return (value, timeZone) =>
-      format(parseDate(value, timeZone), pattern, { locale: DATE_LOCALES[language] });
+    return (value) => format(parseDate(value), pattern, { locale: DATE_LOCALES[language] });
   }
 
   const formatTime = createDateFormatter("HH:mm");
 
-  const formatDate: DateFormatter = (value, timeZone) => {
-    const isCurrentYear =
-      parseDate(value, timeZone).getFullYear() === parseDate(Date.now(), timeZone).getFullYear();
-    return createDateFormatter(isCurrentYear ? "d MMM" : "d MMM yyyy")(value, timeZone);
+  const formatDate: DateFormatter = (value) => {
+    const isCurrentYear = parseDate(value).getFullYear() === new Date().getFullYear();
+    return createDateFormatter(isCurrentYear ? "d MMM" : "d MMM yyyy")(value);
   };
 
   return {
@@ -71,18 +67,14 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
     formatTime,
     formatWeekdayDate: createDateFormatter("EEE d MMM"),
     formatWeekdayTime: createDateFormatter("EEE HH:mm"),
-    formatDateTime: (value, timeZone) =>
-      `${formatDate(value, timeZone)}, ${formatTime(value, timeZone)}`,
-    formatTimestamp: (value, timeZone) =>
-      countDaysAgo(value, timeZone) === 0
-        ? formatTime(value, timeZone)
-        : formatDate(value, timeZone),
-    formatDayHeading: (value, timeZone) => {
-      const dayCount = countDaysAgo(value, timeZone);
+    formatDateTime: (value) => `${formatDate(value)}, ${formatTime(value)}`,
+    formatTimestamp: (value) => (countDaysAgo(value) === 0 ? formatTime(value) : formatDate(value)),
+    formatDayHeading: (value) => {
+      const dayCount = countDaysAgo(value);
       if (dayCount === 0) {
         return t("time.today");
       }
-      return dayCount === 1 ? t("time.yesterday") : formatDate(value, timeZone);
+      return dayCount === 1 ? t("time.yesterday") : formatDate(value);
     },
     formatDuration: (durationMs) => formatDuration(durationMs, t),
     formatNumber: (value) => numberFormat.format(value),

@@ -1,12 +1,13 @@
 /** The form rules. Each message is a code that the screen translates. */
-import { tz } from "@date-fns/tz";
-import { format } from "date-fns/format";
 import { z } from "zod";
 
+import { getPlantDate } from "./plant-date";
 import { countCharacters } from "./text";
 import { CATEGORIES, CONTROL_TYPES, LIMITS, RISKS } from "./workflow";
 
 export { countCharacters };
+
+const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 
 interface Limit {
   min: number;
@@ -79,5 +80,5 @@ export const firstResponseSchema = z.object({ note: buildTextSchema(LIMITS.note)
 
 /** Today in the world's earliest time zone. The date field applies the plant's own limit. */
 function getLatestCurrentDate(): string {
-  return format(Date.now(), "yyyy-MM-dd", { in: tz("Pacific/Kiritimati") });
+  return getPlantDate(Date.now(), MAX_UTC_OFFSET_MINUTES);
 }

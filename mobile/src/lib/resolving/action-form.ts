@@ -1,5 +1,3 @@
-import { tz } from "@date-fns/tz";
-import { format } from "date-fns/format";
 import type { z } from "zod";
 
 import type { addActionSchema } from "@/lib/hazards/schemas";
@@ -8,11 +6,6 @@ export type ActionValues = z.infer<typeof addActionSchema>;
 
 export function getActionDraftKey(hazardId: string): string {
   return `action:${hazardId}`;
-}
-
-/** The date at the plant, by which the server decides whether `completedOn` is in the future. */
-export function getPlantDate(time: number, timeZone: string | undefined): string {
-  return format(time, "yyyy-MM-dd", { in: timeZone ? tz(timeZone) : undefined });
 }
 
 export function getEmptyActionValues(today: string): ActionValues {

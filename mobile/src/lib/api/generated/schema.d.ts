@@ -1698,6 +1698,8 @@ export interface components {
             /** @enum {string} */
             type: "plant" | "farm" | "processing" | "office";
             timeZone: string;
+            /** @description The current offset of timeZone. */
+            utcOffsetMinutes: number;
             emergencyPhone: string;
             active: boolean;
         };
