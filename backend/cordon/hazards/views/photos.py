@@ -67,7 +67,4 @@ class PhotoDownloadView(APIView):
             raise NotFound("The photo has not been uploaded yet.", code="photo_not_uploaded")
 
         with (photo.thumbnail if size == "thumbnail" else photo.file).open() as file:
-            # The app keeps its own copy per user; the system's HTTP cache outlives a sign-out.
-            return HttpResponse(
-                file.read(), content_type="image/jpeg", headers={"Cache-Control": "no-store"}
-            )
+            return HttpResponse(file.read(), content_type="image/jpeg")

@@ -1,0 +1,2 @@
+def test_response_forbids_storing(client):
+    assert client.get("/me")["Cache-Control"] == "no-store"
