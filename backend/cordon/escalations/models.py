@@ -6,6 +6,3 @@ class SlaJobStatus(models.Model):
 
     id = models.SmallIntegerField(primary_key=True)
     finished_at = models.DateTimeField()
-
-    def __str__(self) -> str:
-        return f"SLA job finished at {self.finished_at.isoformat()}"

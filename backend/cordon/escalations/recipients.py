@@ -6,6 +6,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from cordon.accounts.models import Role, User
+from cordon.accounts.selectors import filter_active_admins
 from cordon.hazards.choices import Status, TimerStage
 from cordon.hazards.models import Hazard
 
@@ -46,9 +47,7 @@ class RecipientDirectory:
         for user_id, hod_id in assignees.filter(hod__is_active=True).values_list("id", "hod_id"):
             self._hod_ids_by_assignee_id[user_id].add(hod_id)
 
-        self._admin_ids = set(
-            active_users.filter(roles__contains=[Role.ADMIN]).values_list("id", flat=True)
-        )
+        self._admin_ids = set(filter_active_admins().values_list("id", flat=True))
 
     def find_recipients(self, hazard: Hazard, stage: TimerStage) -> Recipients:
         management_ids = self._member_ids[hazard.plant_id, Role.MANAGEMENT] or self._admin_ids

@@ -65,9 +65,6 @@ class Notification(models.Model):
             ),
         )
 
-    def __str__(self) -> str:
-        return f"{self.type} for user {self.user_id}"
-
     @property
     def can_open_hazard(self) -> bool:
         """Those who confirmed a hazard or reported its duplicate see only its summary."""
@@ -89,6 +86,3 @@ class Device(models.Model):
     token = models.CharField(max_length=MAX_DEVICE_TOKEN_LENGTH, unique=True)
     platform = models.CharField(max_length=8, choices=DevicePlatform)
     registered_at = models.DateTimeField(auto_now=True)
-
-    def __str__(self) -> str:
-        return f"{self.platform} device of user {self.user_id}"
