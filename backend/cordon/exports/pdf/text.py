@@ -22,6 +22,8 @@ pdfmetrics.registerFont(TTFont(BOLD_FONT, BytesIO(pymupdf_fonts.myfont("figbo"))
 RENDER_LOCK = threading.Lock()
 
 LINE_HEIGHT_RATIO = 1.4
+# Layout time grows with the square of a paragraph's page count, and it holds RENDER_LOCK.
+MAX_LINE_BREAK_COUNT = 100
 
 # reportlab shapes a word in the script of its first letter, so "pump-किनारे" must become two words.
 LATIN_BEFORE_DEVANAGARI = re.compile(r"([A-Za-zÀ-ɏ][!-@]*)(?=[\u0900-\u097f])")
@@ -40,6 +42,7 @@ def create_style(*, font_size: float, is_bold: bool = False, **options: Any) -> 
 
 
 def create_paragraph(text: str, style: ParagraphStyle) -> Paragraph:
-    """Return `text` as a paragraph, keeping line breaks and escaping reportlab's markup."""
+    """Return `text` as a paragraph, with markup escaped. Excess line breaks become spaces."""
     lines = LATIN_BEFORE_DEVANAGARI.sub(r"\1 ", text).splitlines()
-    return Paragraph("<br/>".join(escape(line) for line in lines), style)
+    markup = escape("\n".join(lines)).replace("\n", "<br/>", MAX_LINE_BREAK_COUNT)
+    return Paragraph(markup, style)

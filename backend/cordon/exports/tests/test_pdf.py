@@ -94,6 +94,16 @@ def test_comment_taller_than_a_page_continues_on_the_next(client, zone):
     assert "Last line" in read_pdf_text(request_record(client, comment.hazard))
 
 
+def test_comment_of_a_thousand_lines_is_complete_on_a_few_pages(client, zone):
+    hazard = HazardFactory(zone=zone)
+    CommentFactory(hazard=hazard, text="§\n" * 999 + "§")
+
+    response = request_record(client, hazard)
+
+    assert read_pdf_text(response).count("§") == 1000
+    assert len(PdfReader(BytesIO(response.content)).pages) <= 4
+
+
 def test_confidential_reporter_is_named_nowhere_for_an_hod(create_member_client, zone):
     hazard = HazardFactory(zone=zone, confidential=True, reporter=UserFactory(name="Asha Rao"))
     EventFactory(hazard=hazard)
