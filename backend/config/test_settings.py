@@ -20,5 +20,5 @@ SECURE_SSL_REDIRECT = False
 del DATABASES["default"]["OPTIONS"]["pool"]
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 STORAGES = {"default": {"BACKEND": "django.core.files.storage.InMemoryStorage"}}
-CELERY_BROKER_URL = "memory://"
+CELERY_BROKER_URL = "memory://localhost"
 CELERY_TASK_ALWAYS_EAGER = True

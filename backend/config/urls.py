@@ -4,7 +4,6 @@ urlpatterns = [
     path("", include("cordon.accounts.urls")),
     path("", include("cordon.notifications.urls")),
     path("", include("cordon.hazards.urls")),
-    path("", include("cordon.escalations.urls")),
     path("", include("cordon.dashboard.urls")),
     path("", include("cordon.exports.urls")),
     path("", include("cordon.sync.urls")),

@@ -1,6 +1,5 @@
 """The error envelope: `{"error": {"code", "message", "fields"?}}`."""
 
-import traceback
 from collections.abc import Iterator
 from typing import Any
 
@@ -69,11 +68,6 @@ def _flatten_messages(detail: Any, *, path: str) -> Iterator[tuple[str, str]]:
 def _sanitize_message(message: object) -> str:
     # Messages can quote the input, which may be huge or hold surrogates that UTF-8 cannot encode.
     return str(message)[:MAX_MESSAGE_LENGTH].encode(errors="replace").decode()
-
-
-def format_traceback(error: BaseException) -> str:
-    """Format the stack and the type of `error` for a log. Its message can quote report text."""
-    return "".join([*traceback.format_tb(error.__traceback__), type(error).__qualname__])
 
 
 def handle_exception(error: Exception, context: dict[str, Any]) -> Response | None:

@@ -92,6 +92,9 @@ def _strip_jpeg_metadata(content: bytes) -> bytes:
 
 
 def _convert_to_upright_rgb(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
+        # convert alone would clip 16-bit grey to white.
+        image = image.point(lambda value: value / 256).convert("L")
     image.thumbnail((MAX_EDGE, MAX_EDGE), reducing_gap=1)
     # exif_transpose reads the cached orientation. Given the EXIF block, it would also rewrite it,
     # which fails on a damaged tag.

@@ -13,7 +13,8 @@ from rest_framework import status
 from rest_framework.exceptions import APIException
 
 from cordon.accounts.models import User
-from cordon.common.errors import ApiError, describe_error, format_traceback
+from cordon.common.errors import ApiError, describe_error
+from cordon.common.logs import format_traceback
 from cordon.common.serializers import validate_input
 from cordon.hazards.serialization import serialize_hazards
 from cordon.hazards.services.changes import Change, apply_change

@@ -33,6 +33,9 @@ EMAIL_BACKEND = "cordon_dev.mail.RecordingEmailBackend"
 PUSH_GATEWAY = "cordon_dev.fake_push_gateway.FakePushGateway"
 STORAGES["default"]["BACKEND"] = "cordon_dev.storage.FailingStorage"
 
+# Sample data is not secret, so tracebacks keep their messages.
+del LOGGING["formatters"]["plain"]["class"]
+
 # Developers switch between the test logins all day.
 SIGN_IN_CODES_PER_ADDRESS_PER_15_MINUTES = 100
 SIGN_IN_CODES_PER_ADDRESS_PER_DAY = 2000

@@ -4,6 +4,7 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from cordon.accounts.models import Role, User
+from cordon.accounts.selectors import filter_active_admins
 from cordon.hazards.models import Hazard
 from cordon.hazards.services.context import ChangeContext
 from cordon.locations.selectors import get_in_charge_ids
@@ -52,8 +53,7 @@ def notify_high_risk(context: ChangeContext, hazard: Hazard) -> None:
 
 
 def get_admin_ids() -> set[UUID]:
-    admins = User.objects.filter(roles__contains=[Role.ADMIN], is_active=True)
-    return set(admins.values_list("id", flat=True))
+    return set(filter_active_admins().values_list("id", flat=True))
 
 
 def _notify_active_users(

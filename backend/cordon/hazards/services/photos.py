@@ -74,7 +74,8 @@ def upload_photo(*, user: User, photo_id: UUID, hazard_id: UUID, kind: str, cont
 def _save_file(name: str, content: bytes) -> str:
     try:
         return default_storage.save(name, ContentFile(content))
-    except OSError as error:
+    # Storage backends share no error class: boto3 raises its own.
+    except Exception as error:
         logger.error("Could not store %s: %r", name, error)
         raise ApiError(
             status_code=status.HTTP_503_SERVICE_UNAVAILABLE,

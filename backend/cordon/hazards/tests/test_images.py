@@ -134,3 +134,9 @@ def test_damaged_metadata_does_not_lose_the_photo():
     exif = build_exif(orientation=6).replace(latitude_as_rational, latitude_as_text)
 
     assert open_image(clean_image(build_jpeg((64, 48), exif=exif)).content).size == (48, 64)
+
+
+def test_16_bit_grey_is_scaled_and_not_clipped():
+    content = encode_image(Image.new("I;16", (8, 8), 0x4000), "PNG")
+
+    assert open_image(clean_image(content).content).getpixel((0, 0)) == (64, 64, 64)

@@ -1,6 +1,7 @@
 from io import BytesIO
 
 import pytest
+from botocore.exceptions import EndpointConnectionError
 from django.core.files.storage import default_storage
 from PIL import Image
 
@@ -82,9 +83,20 @@ def test_refused_content_leaves_the_photo_pending(photo):
     assert download(photo).json()["error"]["code"] == "photo_not_uploaded"
 
 
-def test_storage_failure_answers_503_and_leaves_the_photo_pending(photo, monkeypatch):
+def test_photo_whose_file_is_lost_is_not_found(photo):
+    upload(photo)
+    photo.refresh_from_db()
+    default_storage.delete(photo.file.name)
+
+    assert download(photo).status_code == 404
+
+
+@pytest.mark.parametrize(
+    "error", [OSError("No space left on device"), EndpointConnectionError(endpoint_url="s3")]
+)
+def test_storage_failure_answers_503_and_leaves_the_photo_pending(photo, monkeypatch, error):
     def fail(*args):
-        raise OSError("No space left on device")
+        raise error
 
     monkeypatch.setattr(default_storage, "save", fail)
 

@@ -66,5 +66,8 @@ class PhotoDownloadView(APIView):
         if photo.uploaded_at is None:
             raise NotFound("The photo has not been uploaded yet.", code="photo_not_uploaded")
 
-        with (photo.thumbnail if size == "thumbnail" else photo.file).open() as file:
-            return HttpResponse(file.read(), content_type="image/jpeg")
+        try:
+            with (photo.thumbnail if size == "thumbnail" else photo.file).open() as file:
+                return HttpResponse(file.read(), content_type="image/jpeg")
+        except FileNotFoundError as error:
+            raise NotFound("The photo's file is missing from the storage.") from error
