@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { API_URL } from "./support/addresses";
 import { expect, test } from "./support/fixtures";
 import { getHazard, listHazards, reportHazard } from "./support/hazards";
@@ -150,4 +152,24 @@ test("a confidential report names its reporter to EHS and not to the zone's in-c
 
   await expect.poll(() => listHazards(ehs)).toMatchObject([{ reporterName: reporter.name }]);
   expect(await listHazards(assignee)).toMatchObject([{ reporterId: null, reporterName: null }]);
+});
+
+test("a refused report opens for correction with its text and photo", async ({
+  site,
+  openDevice,
+}) => {
+  const device = await openDevice(site.users.reporter);
+  // The server refuses a report whose zone does not exist.
+  await device.page.route(`${API_URL}/sync/push`, (route) =>
+    route.continue({
+      postData: route.request().postData()?.replace(site.zones[0].id, randomUUID()),
+    }),
+  );
+  await fillReport(device);
+  await submitReport(device);
+
+  await getButton(device, "Correct and send").click();
+
+  await expect(getDescriptionField(device)).toHaveValue(DESCRIPTION);
+  await expect(getButton(device, "Mark up photo 1")).toBeVisible();
 });

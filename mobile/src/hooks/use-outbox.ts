@@ -13,7 +13,8 @@ interface ChangeResolution {
 }
 
 export function useOutbox(): UseQueryResult<OutboxGroup[]> {
-  return useLocalQuery(queryKeys.outbox(), listOutboxGroups);
+  // Not cached between screens: a stale first result would open a refused report as an empty form.
+  return useLocalQuery(queryKeys.outbox(), listOutboxGroups, { gcTime: 0 });
 }
 
 export function useResolveChange(): UseMutationResult<void, Error, ChangeResolution> {
