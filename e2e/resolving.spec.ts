@@ -122,3 +122,20 @@ test("an unfinished action keeps its text and photo when the app is killed behin
   );
   await expect(getButton(device, "Mark up photo 1")).toBeVisible();
 });
+
+test("a sheet keeps its text and its button when the phone is rotated", async ({
+  site,
+  openDevice,
+}) => {
+  const hazard = await createSubmittedHazard(site);
+  const device = await openDevice(site.users.ehs);
+  await openHazard(device, hazard);
+  await getButton(device, "Return").click();
+  const reasonField = getSheet(device).getByRole("textbox", { name: "Reason" });
+  await reasonField.fill("One pallet is still in the way");
+
+  await device.page.setViewportSize({ width: 844, height: 390 });
+
+  await expect(getButton(device, "Return to Assignee").last()).toBeInViewport({ ratio: 1 });
+  await expect(reasonField.last()).toHaveValue("One pallet is still in the way");
+});

@@ -49,7 +49,13 @@ interface ModalSheetProps {
 const MIN_TOP_GAP = 24;
 
 /** A bottom sheet that is open while it is mounted and as tall as its content. */
-export function ModalSheet({
+export function ModalSheet(props: ModalSheetProps): ReactElement {
+  const { width } = useWindowDimensions();
+  // A rotation remounts it: the library misplaces or dismisses a sheet whose window shrinks.
+  return <PresentedSheet key={width} {...props} />;
+}
+
+function PresentedSheet({
   title,
   subtitle,
   onClose,
@@ -145,7 +151,7 @@ export function ModalSheet({
         <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
           <View style={styles.handle} />
           <View style={styles.titleRow}>
-            <View style={styles.fill}>
+            <View style={styles.titles}>
               <ThemedText role="heading" variant="sectionTitle" numberOfLines={2}>
                 {title}
               </ThemedText>
@@ -188,11 +194,11 @@ const styles = StyleSheet.create({
   },
   titleRow: {
     flexDirection: "row",
-    alignItems: "center",
+    alignItems: "flex-start",
     paddingLeft: spacing.gutter,
     paddingRight: spacing.xs,
-    paddingVertical: spacing.xs,
   },
+  titles: { flex: 1, paddingTop: spacing.md, paddingBottom: spacing.sm },
   fill: { flex: 1 },
   body: { gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.gutter },
 });
