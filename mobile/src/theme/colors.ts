@@ -24,8 +24,10 @@ export const colors = {
   dangerSurface: "#FFF7F6",
   dangerBorder: "#FDA29B",
   warningSolid: "#D97706",
+  warningBright: "#FBBF24",
   successSolid: "#059669",
   infoSolid: "#0284C7",
+  infoDeep: "#0369A1",
 
   // "Inverse" colours are for content on the gradients, the primary colour and photos.
   textInverse: "#FFFFFF",

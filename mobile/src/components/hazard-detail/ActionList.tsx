@@ -3,6 +3,7 @@ import Undo2 from "lucide-react-native/icons/undo-2";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { ExpandableText } from "@/components/hazards/ExpandableText";
 import { IconText } from "@/components/hazards/IconText";
 import { SurfaceCard, ThemedText } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
@@ -27,13 +28,13 @@ function ActionCard({ hazard, action }: { hazard: LocalHazard; action: HazardAct
         subtitle={t("actions.completed", { date: formatDate(parseISO(action.completedOn)) })}
         trailing={action.controlType ? <ControlTypeLabel controlType={action.controlType} /> : null}
       />
-      <ThemedText selectable>{action.description}</ThemedText>
+      <ExpandableText text={action.description} />
       {action.rootCause ? (
         <View>
           <ThemedText variant="metadata" color="textMuted">
             {t("actions.rootCause")}
           </ThemedText>
-          <ThemedText selectable>{action.rootCause}</ThemedText>
+          <ExpandableText text={action.rootCause} />
         </View>
       ) : null}
       {photos.every(({ id }) => isFeatured(hazard, id)) ? null : (

@@ -1,7 +1,8 @@
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useTranslation } from "react-i18next";
 
-import { LabeledButton, SurfaceCard, ThemedText } from "@/components/ui";
+import { ExpandableText } from "@/components/hazards/ExpandableText";
+import { LabeledButton, SurfaceCard } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
 import type { LocalHazard } from "@/lib/hazards/types";
 
@@ -30,7 +31,7 @@ export function CommentList({
               unsentIds.includes(comment.id) ? t("row.pending") : formatDateTime(comment.at)
             }
           />
-          <ThemedText selectable>{comment.text}</ThemedText>
+          <ExpandableText text={comment.text} />
         </SurfaceCard>
       ))}
       <LabeledButton

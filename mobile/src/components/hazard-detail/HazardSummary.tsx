@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { CategoryLabel } from "@/components/hazards/CategoryLabel";
+import { ExpandableText } from "@/components/hazards/ExpandableText";
 import { HazardStatusLabel } from "@/components/hazards/HazardStatusLabel";
 import { IconText } from "@/components/hazards/IconText";
 import { RiskLabel } from "@/components/hazards/RiskLabel";
@@ -47,12 +48,13 @@ export function HazardSummary({ hazard }: { hazard: LocalHazard }) {
           <StatusLabel label={t("confidential")} variant="neutral" icon={Lock} />
         ) : null}
       </View>
-      <ThemedText
-        variant={hazard.description.length > MAX_HEADING_LENGTH ? "body" : "heading"}
-        selectable
-      >
-        {hazard.description}
-      </ThemedText>
+      {hazard.description.length > MAX_HEADING_LENGTH ? (
+        <ExpandableText text={hazard.description} />
+      ) : (
+        <ThemedText variant="heading" selectable>
+          {hazard.description}
+        </ThemedText>
+      )}
       <View style={styles.facts}>
         <IconText
           icon={MapPin}

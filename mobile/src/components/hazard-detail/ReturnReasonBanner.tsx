@@ -10,11 +10,14 @@ export function ReturnReasonBanner({ hazard }: { hazard: LocalHazard }) {
   const { t } = useTranslation("hazards");
   const event = getEventsOfType(hazard, "returned").at(-1);
   if (!event || hazard.status === "Closed") return null;
+  const isAwaitingRework = hazard.status === "Returned";
   return (
     <InlineBanner
-      variant={hazard.status === "Returned" ? "danger" : "neutral"}
+      variant={isAwaitingRework ? "danger" : "neutral"}
       icon={Undo2}
-      title={t("detail.returned", { count: hazard.returnCount })}
+      title={t(isAwaitingRework ? "detail.returned" : "detail.returnedEarlier", {
+        count: hazard.returnCount,
+      })}
       message={event.note ?? undefined}
     />
   );

@@ -20,7 +20,7 @@ export function HazardPhoto({ photoId, size, label, style }: HazardPhotoProps) {
   const displayedSource = source.data ?? thumbnail.data;
 
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[styles.frame, style]} testID={source.isFetching ? "loading-photo" : undefined}>
       {displayedSource ? (
         <Image
           source={displayedSource}

@@ -24,7 +24,7 @@ export function IconText({ icon: Icon, text, variant, textVariant = "supporting"
       <ThemedText
         variant={textVariant}
         color={variant ?? "textSecondary"}
-        tabular
+        tabular={textVariant === "badge"}
         style={styles.text}
       >
         {text}

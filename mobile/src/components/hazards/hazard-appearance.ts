@@ -8,12 +8,19 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import Zap from "lucide-react-native/icons/zap";
 
 import type { Category, HazardStatus, Risk } from "@/lib/api/types";
-import type { Variant } from "@/theme";
+import type { ColorName, Variant } from "@/theme";
 
 export const RISK_VARIANTS: Record<Risk, Variant> = {
   High: "danger",
   Medium: "warning",
   Low: "info",
+};
+
+/** A chosen risk. An amber dark enough for white text looks brown, so Medium has dark text. */
+export const SELECTED_RISK_COLORS: Record<Risk, { fill: ColorName; text: ColorName }> = {
+  High: { fill: "dangerSolid", text: "textInverse" },
+  Medium: { fill: "warningBright", text: "textPrimary" },
+  Low: { fill: "infoDeep", text: "textInverse" },
 };
 
 export const RISK_ICONS: Record<Risk, LucideIcon> = {

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
+import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useTranslation } from "react-i18next";
 
 import { HazardListSkeleton } from "@/components/hazards/HazardListSkeleton";
@@ -19,7 +20,12 @@ export function EmptyTabMessage({ tab }: { tab: ListTab }) {
   if (lastSyncedAt === null) {
     const hasFailed = !isSyncing && (!isOnline || lastError !== null);
     return hasFailed ? (
-      <ErrorState message={t("myItems.neverSynced")} onRetry={() => void syncNow()} />
+      <ErrorState
+        icon={WifiOff}
+        title={t("myItems.neverSyncedTitle")}
+        message={t("myItems.neverSynced")}
+        onRetry={() => void syncNow()}
+      />
     ) : (
       <HazardListSkeleton />
     );

@@ -20,6 +20,8 @@ import { colors, radii, sizes, spacing } from "@/theme";
 import { MarkupEditor } from "./markup/MarkupEditor";
 import { PhotoTile } from "./PhotoTile";
 
+const COLUMN_COUNT = 3;
+
 interface PhotoFieldProps {
   label: string;
   photoIds: string[];
@@ -59,6 +61,8 @@ export function PhotoField({
   }
 
   const remainingCount = maxCount - photoIds.length;
+  // With one cell left in the row, the two buttons share it.
+  const isCompact = photoIds.length % COLUMN_COUNT === COLUMN_COUNT - 1;
   const { pickPhotos, isAttaching, hasFailed, deniedOrigin } = usePhotoPicker({
     remainingCount,
     recoveryKey,
@@ -103,15 +107,17 @@ export function PhotoField({
             </View>
           ) : null}
           {remainingCount > 0 && !isAttaching ? (
-            <View style={[styles.cell, styles.addCell]}>
+            <View style={[styles.cell, isCompact ? styles.compactAddCell : styles.addCell]}>
               <AddPhotoTile
                 icon={Camera}
+                isCompact={isCompact}
                 label={t("photos.camera")}
                 onPress={() => pickPhotos("camera")}
               />
 
               <AddPhotoTile
                 icon={ImageIcon}
+                isCompact={isCompact}
                 label={t("photos.gallery")}
                 onPress={() => pickPhotos("gallery")}
               />
@@ -141,13 +147,14 @@ export function PhotoField({
 interface AddPhotoTileProps {
   icon: LucideIcon;
   label: string;
+  isCompact: boolean;
   onPress: () => void;
 }
 
-function AddPhotoTile({ icon: Icon, label, onPress }: AddPhotoTileProps) {
+function AddPhotoTile({ icon: Icon, label, isCompact, onPress }: AddPhotoTileProps) {
   return (
-    <Touchable onPress={onPress} style={styles.addTile}>
-      <Icon size={sizes.iconLarge} color={colors.primary700} />
+    <Touchable onPress={onPress} style={[styles.addTile, isCompact && styles.compactAddTile]}>
+      <Icon size={isCompact ? sizes.iconMedium : sizes.iconLarge} color={colors.primary700} />
       <ThemedText variant="label" color="primary700" align="center">
         {label}
       </ThemedText>
@@ -160,6 +167,13 @@ const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
   cell: { width: "33.33%", minHeight: 104, padding: spacing.xs },
   addCell: { width: "66.66%", flexGrow: 1, flexDirection: "row", gap: spacing.sm },
+  compactAddCell: { gap: spacing.sm },
+  compactAddTile: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+  },
   addTile: {
     flex: 1,
     alignItems: "center",

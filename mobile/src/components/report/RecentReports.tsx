@@ -15,13 +15,15 @@ export function RecentReports() {
   const { t } = useTranslation("report");
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
-  const { isSyncing, lastSyncedAt } = useSyncStatus();
+  const { isOnline, lastError, lastSyncedAt } = useSyncStatus();
   // The extra row tells whether there are more.
   const { data: hazards, error, refetch } = useHazardList({ list: "mine", limit: ROW_COUNT + 1 });
-  const isFirstSyncRunning = isSyncing && lastSyncedAt === null;
 
   if (error) return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
-  if (!hazards || (hazards.length === 0 && isFirstSyncRunning)) return <HazardRowSkeleton />;
+  if (!hazards) return <HazardRowSkeleton />;
+  // Before the first sync an empty list is unknown, and "No hazards yet" could be false.
+  if (hazards.length === 0 && lastSyncedAt === null)
+    return isOnline && lastError === null ? <HazardRowSkeleton /> : null;
   if (hazards.length === 0)
     return <EmptyListMessage icon={ClipboardList} message={t("home.empty")} />;
 

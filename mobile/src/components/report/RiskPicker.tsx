@@ -1,7 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { RISK_ICONS, RISK_VARIANTS } from "@/components/hazards/hazard-appearance";
+import {
+  RISK_ICONS,
+  RISK_VARIANTS,
+  SELECTED_RISK_COLORS,
+} from "@/components/hazards/hazard-appearance";
 import { FieldFrame, SectionLabel, ThemedText } from "@/components/ui";
 import type { Risk } from "@/lib/api/types";
 import { colors, sizes, spacing, variantColors } from "@/theme";
@@ -9,6 +13,8 @@ import { colors, sizes, spacing, variantColors } from "@/theme";
 import { ChoiceTile } from "./ChoiceTile";
 
 const ASCENDING_RISKS = ["Low", "Medium", "High"] as const;
+// Three fit a 320-point screen. It grows with the text size, so that large labels wrap instead.
+const MIN_TILE_WIDTH = 92;
 
 interface RiskPickerProps {
   value: Risk | undefined;
@@ -19,6 +25,7 @@ interface RiskPickerProps {
 
 export function RiskPicker({ value, onChange, label, error }: RiskPickerProps) {
   const { t } = useTranslation(["report", "common"]);
+  const { fontScale } = useWindowDimensions();
   const groupLabel = label ?? t("form.risk");
 
   return (
@@ -29,7 +36,7 @@ export function RiskPicker({ value, onChange, label, error }: RiskPickerProps) {
           {ASCENDING_RISKS.map((risk) => {
             const Icon = RISK_ICONS[risk];
             const riskColor = variantColors[RISK_VARIANTS[risk]].text;
-            const fillColor = risk === "High" ? colors.dangerSolid : riskColor;
+            const { fill, text } = SELECTED_RISK_COLORS[risk];
             const selected = risk === value;
             return (
               <ChoiceTile
@@ -39,11 +46,12 @@ export function RiskPicker({ value, onChange, label, error }: RiskPickerProps) {
                 onPress={() => onChange(risk)}
                 style={[
                   styles.tile,
-                  selected && { backgroundColor: fillColor, borderColor: fillColor },
+                  { flexBasis: MIN_TILE_WIDTH * fontScale },
+                  selected && { backgroundColor: colors[fill], borderColor: colors[fill] },
                 ]}
               >
-                <Icon size={sizes.iconMedium} color={selected ? colors.textInverse : riskColor} />
-                <ThemedText variant="rowTitle" color={selected ? "textInverse" : "textPrimary"}>
+                <Icon size={sizes.iconMedium} color={selected ? colors[text] : riskColor} />
+                <ThemedText variant="rowTitle" color={selected ? text : "textPrimary"}>
                   {t(`common:risk.${risk}`)}
                 </ThemedText>
               </ChoiceTile>
@@ -58,5 +66,5 @@ export function RiskPicker({ value, onChange, label, error }: RiskPickerProps) {
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
-  tile: { minWidth: "30%", flexDirection: "row", gap: 6 },
+  tile: { flexDirection: "row", gap: 6, paddingHorizontal: 0 },
 });

@@ -2,13 +2,16 @@ import { LinearGradient } from "expo-linear-gradient";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ScanQrCode from "lucide-react-native/icons/scan-qr-code";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { ThemedText, Touchable } from "@/components/ui";
 import { colors, gradients, radii, shadows, spacing } from "@/theme";
 
+const MIN_WIDTH_FOR_CHEVRON = 360;
+
 export function ScanCard({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation("report");
+  const { width } = useWindowDimensions();
 
   return (
     <Touchable aria-label={t("home.scan")} onPress={onPress} style={styles.card}>
@@ -29,7 +32,7 @@ export function ScanCard({ onPress }: { onPress: () => void }) {
             {t("home.scanHint")}
           </ThemedText>
         </View>
-        <ChevronRight color={colors.textInverse} />
+        {width >= MIN_WIDTH_FOR_CHEVRON ? <ChevronRight color={colors.textInverse} /> : null}
       </LinearGradient>
     </Touchable>
   );

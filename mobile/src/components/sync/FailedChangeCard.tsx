@@ -3,10 +3,10 @@ import GitCompareArrows from "lucide-react-native/icons/git-compare-arrows";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { ExpandableText } from "@/components/hazards/ExpandableText";
 import { HazardPhoto } from "@/components/hazards/HazardPhoto";
 import { HazardStatusLabel } from "@/components/hazards/HazardStatusLabel";
 import { IconContainer, SectionLabel, SurfaceCard, ThemedText } from "@/components/ui";
-import { useErrorMessage } from "@/hooks/use-error-message";
 import { useFormat } from "@/hooks/use-format";
 import type { HazardEvent } from "@/lib/api/types";
 import { getChangePhotos, getChangeText } from "@/lib/hazards/changes";
@@ -14,6 +14,7 @@ import type { LocalHazard, OutboxEntry } from "@/lib/hazards/types";
 import { colors, radii, spacing } from "@/theme";
 
 import { ResolutionButtons } from "./ResolutionButtons";
+import { useRefusalMessage } from "./use-refusal-message";
 
 // These events leave the version unchanged, so they never cause a conflict.
 const UNVERSIONED_EVENT_TYPES: HazardEvent["type"][] = [
@@ -32,7 +33,7 @@ interface FailedChangeCardProps {
 
 export function FailedChangeCard({ entry, entries, hazard }: FailedChangeCardProps) {
   const { t } = useTranslation("sync");
-  const getErrorMessage = useErrorMessage();
+  const refusalMessage = useRefusalMessage(entry);
   const isConflict = entry.state === "conflict";
   const heldCount = entries.filter(({ state }) => state === "held").length;
 
@@ -45,7 +46,7 @@ export function FailedChangeCard({ entry, entries, hazard }: FailedChangeCardPro
             {t(isConflict ? "failed.conflictTitle" : "failed.refusedTitle")}
           </ThemedText>
           <ThemedText variant="supporting" color="textSecondary">
-            {isConflict ? t("failed.conflictMessage") : getErrorMessage(entry.error?.code)}
+            {isConflict ? t("failed.conflictMessage") : refusalMessage}
           </ThemedText>
         </View>
       </View>
@@ -73,12 +74,14 @@ function ServerState({ hazard }: { hazard: LocalHazard }) {
         trailing={<HazardStatusLabel status={hazard.status} />}
       />
       {lastEvent?.actorName ? (
-        <ThemedText variant="rowTitle">
-          {t("failed.changedBy", {
-            name: lastEvent.actorName,
-            time: format.formatDateTime(lastEvent.at),
-          })}
-        </ThemedText>
+        <View>
+          <ThemedText variant="rowTitle">
+            {t("failed.changedBy", { name: lastEvent.actorName })}
+          </ThemedText>
+          <ThemedText variant="supporting" color="textSecondary">
+            {format.formatDateTime(lastEvent.at)}
+          </ThemedText>
+        </View>
       ) : null}
       {hazard.assigneeName ? (
         <ThemedText variant="supporting" color="textSecondary">
@@ -98,7 +101,7 @@ function KeptChange({ entry }: { entry: OutboxEntry }) {
     <View style={styles.section}>
       <SectionLabel label={t("failed.kept")} />
       <ThemedText variant="rowTitle">{t(`changeTypes.${entry.type}`)}</ThemedText>
-      {text ? <ThemedText selectable>{text}</ThemedText> : null}
+      {text ? <ExpandableText text={text} /> : null}
       {photos.length > 0 ? (
         <View style={styles.photos}>
           {photos.map(({ id }, index) => (

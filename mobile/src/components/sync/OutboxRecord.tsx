@@ -5,13 +5,13 @@ import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { HazardPhoto } from "@/components/hazards/HazardPhoto";
+import { HazardHeadline } from "@/components/hazards/HazardHeadline";
 import { StatusLabel, SurfaceCard, ThemedText } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 import type { LocalHazard, OutboxEntry } from "@/lib/hazards/types";
 import { hasFailed } from "@/lib/sync/outbox";
-import { radii, spacing } from "@/theme";
+import { spacing } from "@/theme";
 
 import { FailedChangeCard } from "./FailedChangeCard";
 
@@ -36,7 +36,6 @@ export function OutboxRecord({ hazard, entries }: OutboxRecordProps) {
   const format = useFormat();
   const { isSyncing, isOnline } = useSyncStatus();
   const pendingState = isSyncing && isOnline ? "sending" : "waiting";
-  const photoId = hazard?.photoIds[0];
 
   return (
     <View style={styles.record}>
@@ -45,21 +44,7 @@ export function OutboxRecord({ hazard, entries }: OutboxRecordProps) {
           hazard ? () => navigation.navigate("HazardDetail", { hazardId: hazard.id }) : undefined
         }
       >
-        {hazard ? (
-          <View style={styles.row}>
-            {photoId ? (
-              <HazardPhoto photoId={photoId} size="thumbnail" style={styles.photo} />
-            ) : null}
-            <View style={styles.text}>
-              <ThemedText variant="metadata" color="textMuted" numberOfLines={1}>
-                {hazard.refNo ?? t("notNumbered")} · {hazard.zoneName}
-              </ThemedText>
-              <ThemedText variant="rowTitle" numberOfLines={2}>
-                {hazard.description}
-              </ThemedText>
-            </View>
-          </View>
-        ) : null}
+        {hazard ? <HazardHeadline hazard={hazard} /> : null}
         {entries.map((entry) => {
           const state = entry.state === "pending" ? pendingState : entry.state;
           return (
@@ -83,5 +68,4 @@ const styles = StyleSheet.create({
   record: { gap: spacing.sm },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   text: { flex: 1 },
-  photo: { width: 56, height: 56, borderRadius: radii.input },
 });

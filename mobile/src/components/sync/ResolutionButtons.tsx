@@ -71,7 +71,11 @@ export function ResolutionButtons({ entry, hazard }: ResolutionButtonsProps) {
           key={resolution}
           size="medium"
           variant={index === 0 && !isCorrectable ? "primary" : "secondary"}
-          label={t(`resolutions.${resolution}`)}
+          label={t(
+            isReport && resolution === "apply_again"
+              ? "resolutions.sendAgain"
+              : `resolutions.${resolution}`,
+          )}
           disabled={resolveChange.isPending}
           onPress={() => void applyResolution(resolution)}
         />

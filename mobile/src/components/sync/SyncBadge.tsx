@@ -11,14 +11,16 @@ export function SyncBadge() {
   const { t } = useTranslation("sync");
   const navigation = useNavigation();
   const status = useSyncStatus();
-  const { icon, inverseColor } = SYNC_PHASE_APPEARANCES[getSyncPhase(status)];
+  const phase = getSyncPhase(status);
+  const { icon, inverseColor } = SYNC_PHASE_APPEARANCES[phase];
 
   const counts = [
     status.unsentCount > 0 && t("badge.unsent", { count: status.unsentCount }),
     status.photoCount > 0 &&
       t(status.unsentCount > 0 ? "badge.photos" : "badge.photosOnly", { count: status.photoCount }),
   ].filter(Boolean);
-  const label = counts.length > 0 ? counts.join(" · ") : t("badge.allSent");
+  const isDisconnected = phase === "offline" || phase === "serverError";
+  const label = counts.join(" · ") || t(isDisconnected ? "badge.offline" : "badge.allSent");
 
   return (
     <HeaderPill

@@ -18,13 +18,13 @@ export function SyncSummary() {
   return (
     <View aria-live="polite" style={styles.summary}>
       <IconContainer round size={64} icon={icon} variant={variant} />
-      <ThemedText role="heading" variant="heading" align="center">
+      <ThemedText role="heading" variant="heading" align="center" style={styles.title}>
         {t(`summary.${phase}.title`)}
       </ThemedText>
       <ThemedText color="textSecondary" align="center">
         {t(`summary.${phase}.message`)}
       </ThemedText>
-      <ThemedText variant="metadata" color="textMuted" tabular>
+      <ThemedText variant="metadata" color="textMuted">
         {status.lastSyncedAt
           ? t("lastSynced", { time: format.formatDateTime(status.lastSyncedAt) })
           : t("neverSynced")}
@@ -38,6 +38,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 6,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.md,
   },
+  title: { marginTop: spacing.sm },
 });

@@ -1,16 +1,18 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { spacing } from "@/theme";
+import { sizes, spacing } from "@/theme";
 
 interface ChipRowProps {
   children: ReactNode;
-  /** Scrolls on one line, through the page gutters, instead of wrapping. */
+  /** On a phone, scrolls on one line, through the page gutters, instead of wrapping. */
   scrollable?: boolean;
 }
 
 export function ChipRow({ children, scrollable = false }: ChipRowProps): ReactElement {
-  if (!scrollable) {
+  const { width } = useWindowDimensions();
+  // On a tablet the row would be cut off at the column's edge, far from the screen's.
+  if (!scrollable || width > sizes.contentMaxWidth) {
     return <View style={[styles.row, styles.wrapping]}>{children}</View>;
   }
   return (

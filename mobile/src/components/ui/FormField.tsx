@@ -80,7 +80,7 @@ export function FormField({
 }
 
 const styles = StyleSheet.create({
-  boxWithCounter: { paddingBottom: spacing.xl },
+  boxWithCounter: { paddingBottom: spacing.xl + spacing.xs },
   inverseBox: {
     minHeight: sizes.primaryControl,
     borderColor: colors.borderInverse,

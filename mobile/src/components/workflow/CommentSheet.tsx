@@ -18,6 +18,7 @@ export function CommentSheet({ hazard, onClose }: WorkflowSheetProps) {
       title={t("comments.add")}
       field={{
         label: t("comments.field"),
+        placeholder: t("comments.placeholder"),
         hint: isAnonymous ? t("comments.confidentialHint") : undefined,
         limit: LIMITS.comment,
       }}

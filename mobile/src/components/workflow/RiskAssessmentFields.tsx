@@ -25,7 +25,7 @@ export function RiskAssessmentFields({ form, reportedRisk }: RiskAssessmentField
     control,
     name: ["risk", "likelihood", "severity"],
   });
-  const [isMatrixOpen, setMatrixOpen] = useState(false);
+  const [isMatrixOpen, setMatrixOpen] = useState(likelihood != null);
 
   function changeRisk(newRisk: Risk): void {
     setValue("risk", newRisk, { shouldDirty: true });
@@ -62,6 +62,7 @@ export function RiskAssessmentFields({ form, reportedRisk }: RiskAssessmentField
         control={control}
         name="riskNote"
         label={t(isRiskLowered(reportedRisk, risk) ? "review.riskNote" : "review.riskNoteOptional")}
+        placeholder={t("review.riskNotePlaceholder")}
         limit={LIMITS.note}
         requiredMessage={t("review.riskNoteRequired")}
       />

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { RISK_VARIANTS } from "@/components/hazards/hazard-appearance";
+import { RISK_VARIANTS, SELECTED_RISK_COLORS } from "@/components/hazards/hazard-appearance";
 import { ThemedText, Touchable } from "@/components/ui";
 import { suggestRisk } from "@/lib/hazards/workflow";
 import { RISK_SCALE, type MatrixCell } from "@/lib/resolving/risk-matrix";
@@ -29,8 +29,9 @@ export function RiskMatrix({ value, onChange }: RiskMatrixProps) {
 
   function renderCell(cell: MatrixCell) {
     const isSelected = value?.likelihood === cell.likelihood && value.severity === cell.severity;
-    const variant = RISK_VARIANTS[suggestRisk(cell.likelihood, cell.severity)];
-    const { fill, text } = variantColors[variant];
+    const risk = suggestRisk(cell.likelihood, cell.severity);
+    const variant = RISK_VARIANTS[risk];
+    const selectedColors = SELECTED_RISK_COLORS[risk];
     return (
       <Touchable
         key={cell.likelihood}
@@ -43,13 +44,17 @@ export function RiskMatrix({ value, onChange }: RiskMatrixProps) {
         <View
           style={[
             styles.cell,
-            { backgroundColor: isSelected ? text : fill },
+            {
+              backgroundColor: isSelected
+                ? colors[selectedColors.fill]
+                : variantColors[variant].fill,
+            },
             isSelected && styles.selectedCell,
           ]}
         >
           <ThemedText
             variant="rowTitle"
-            color={isSelected ? "textInverse" : variant}
+            color={isSelected ? selectedColors.text : variant}
             tabular
             maxFontSizeMultiplier={1.5}
           >

@@ -141,6 +141,7 @@ const styles = StyleSheet.create({
   footer: { ...centeredColumn, gap: spacing.md, padding: spacing.gutter },
   tools: { flexDirection: "row", gap: spacing.sm },
   tool: {
+    paddingVertical: spacing.sm,
     flexBasis: 0,
     gap: 2,
     borderColor: colors.borderInverse,
