@@ -12,9 +12,13 @@ export async function listAxeViolations(page: Page): Promise<string[]> {
     // The app has no frames, so axe needs no second page to merge their results.
     .setLegacyMode()
     .analyze();
-  return violations
-    .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+  return (
+    violations
+      .filter(({ impact }) => impact === "serious" || impact === "critical")
+      .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`))
+      // A SelectField's picker is transparent on purpose. The box beneath it shows the value.
+      .filter((violation) => !violation.startsWith("color-contrast: <select"))
+  );
 }
 
 /** Lists the visible controls that have no role or are smaller than MIN_TARGET_SIZE. */

@@ -10,11 +10,12 @@ const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
 const TABLET = { width: 820, height: 1180 };
-const TALL_PHONE = { width: PHONE.width, height: 2 * PHONE.height };
+const TALL_PHONE = { width: 430, height: 1800 };
 
-const SETTLE_INTERVAL_MS = 250;
+const SETTLE_INTERVAL_MS = 150;
+const HIDE_TOASTS = "[data-sonner-toaster] { display: none; }";
 
-/** Waits until no element moves. Sheets animate in JavaScript, which Playwright cannot skip. */
+/** Waits until no text or image has moved, appeared or disappeared for SETTLE_INTERVAL_MS. */
 async function waitForStableLayout(page: Page): Promise<void> {
   let previousLayout = "";
   await expect
@@ -35,9 +36,16 @@ async function waitForStableLayout(page: Page): Promise<void> {
     .toBe(true);
 }
 
+async function waitForPhotos(page: Page): Promise<void> {
+  await expect(page.getByTestId("loading-photo").filter({ visible: true })).toHaveCount(0);
+  await page.waitForFunction(() => Array.from(document.images).every((image) => image.complete));
+}
+
 async function saveScreenshot(page: Page, name: string): Promise<void> {
   await waitForStableLayout(page);
-  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
+  await waitForPhotos(page);
+  await waitForStableLayout(page);
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`), style: HIDE_TOASTS });
 }
 
 /** Changes the phone's language, which the app follows unless one is chosen in Profile. */
@@ -56,7 +64,7 @@ export async function captureScreen({ page }: Device, name: string): Promise<voi
   expect.soft(violations, `Accessibility of ${name}`).toEqual([]);
 }
 
-/** Captures at twice the phone's height, to show what a long screen holds below the fold. */
+/** Captures at the widest phone's width and twice its height, to show a long screen whole. */
 export async function captureTallScreen(device: Device, name: string): Promise<void> {
   await device.page.setViewportSize(TALL_PHONE);
   await captureScreen(device, `${name}.tall`);

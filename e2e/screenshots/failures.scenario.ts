@@ -7,7 +7,7 @@ import { fillReport, getButton, getSyncBadge, submitReport } from "../support/re
 import { getRows, getSheet, openHazard } from "../support/resolving";
 import { captureScreen, captureScreenVariants, captureTallScreen } from "./capture";
 import { failRequests, holdRequests } from "./network";
-import { closeSheet, goBack, LONG_TEXT, openSheet, waitForText } from "./steps";
+import { closeSheet, goBack, LONG_TEXT, openRow, openSheet, waitForText } from "./steps";
 
 test("a conflict, and a fix whose photo has not arrived", async ({ site, openDevice }) => {
   const hazard = await createSubmittedHazard(site);
@@ -37,7 +37,7 @@ test("a conflict, and a fix whose photo has not arrived", async ({ site, openDev
   await getSyncBadge(device).click();
   await captureScreen(device, "sync/conflict");
   await getButton(device, "Discard").click();
-  await captureScreenVariants(device, "sync/discard-dialog");
+  await captureScreen(device, "sync/discard-dialog");
 });
 
 test("a refused report and photos that fail to upload", async ({ site, openDevice }) => {
@@ -62,8 +62,10 @@ test("a refused report and photos that fail to upload", async ({ site, openDevic
   await submitReport(device);
   await waitForText(device, "Uploading");
   await captureScreen(device, "hazard-detail/photos-uploading");
-  await page.evaluate(() => caches.delete("cordon-documents"));
   await releaseUploads();
+  await expect(getButton(device, "Retry photo upload")).toHaveCount(3);
+  await page.evaluate(() => caches.delete("cordon-documents"));
+  await getButton(device, "Retry photo upload").last().click();
   await waitForText(device, "File is missing");
   await captureScreenVariants(device, "hazard-detail/photos-failed");
   await goBack(device);
@@ -80,7 +82,7 @@ test("very long text, and a link that cannot be opened", async ({ site, openDevi
   await device.page.getByRole("searchbox").fill("overhead");
   await expect(getRows(device)).toHaveCount(1);
   await captureScreen(device, "my-items/long-text");
-  await getRows(device).click();
+  await openRow(device, "overhead");
   await captureScreen(device, "hazard-detail/long-text");
   await captureTallScreen(device, "hazard-detail/long-text");
   await openSheet(device, "I'm responding");

@@ -3,7 +3,7 @@ import { getButton } from "../support/reporting";
 import { getRows } from "../support/resolving";
 import { captureScreen, captureScreenVariants, captureTallScreen } from "./capture";
 import { attachSamplePhoto } from "./sample-photos";
-import { goBack, waitForText } from "./steps";
+import { goBack, openRow, waitForText } from "./steps";
 
 test("an assignee's tasks and the Action Form", async ({ openDevice }) => {
   const device = await openDevice({ email: "assignee@cordon.test" });
@@ -12,10 +12,10 @@ test("an assignee's tasks and the Action Form", async ({ openDevice }) => {
   await expect(getRows(device).first()).toBeVisible();
   await captureScreenVariants(device, "my-items/tasks");
 
-  await getRows(device).filter({ hasText: "Distribution board" }).click();
+  await openRow(device, "Distribution board");
   await captureScreenVariants(device, "hazard-detail/to-acknowledge");
   await goBack(device);
-  await getRows(device).filter({ hasText: "Forklift nearly hit" }).click();
+  await openRow(device, "Forklift nearly hit");
   await captureTallScreen(device, "hazard-detail/returned");
 
   await getButton(device, "Add Action").click();

@@ -12,5 +12,6 @@ export default defineConfig({
   // Two tests that sign the same sample user in at once would invalidate each other's code.
   fullyParallel: false,
   timeout: 900_000,
+  use: { ...baseConfig.use, contextOptions: { reducedMotion: "reduce" } },
   webServer: [baseConfig.webServer ?? []].flat().map((server) => ({ ...server, cwd: "../.." })),
 });

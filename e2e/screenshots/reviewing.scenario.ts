@@ -3,7 +3,7 @@ import { getButton } from "../support/reporting";
 import { getRows, getSheet } from "../support/resolving";
 import { captureScreen, captureScreenVariants, captureTallScreen } from "./capture";
 import { failRequests, holdRequests } from "./network";
-import { closeSheet, discardSheet, goBack, openSheet, waitForText } from "./steps";
+import { closeSheet, goBack, openRow, openSheet, waitForText } from "./steps";
 
 const EHS_REVIEWER = { email: "ehs@cordon.test" };
 
@@ -14,7 +14,7 @@ test("an EHS reviewer's sheets", async ({ openDevice }) => {
   await waitForText(device, "To review");
   await captureScreenVariants(device, "my-items/review-queue");
 
-  await getRows(device).filter({ hasText: "Pallet of cartons" }).click();
+  await openRow(device, "Pallet of cartons");
   await captureScreen(device, "hazard-detail/to-review");
   await captureTallScreen(device, "hazard-detail/to-review");
   await openSheet(device, "Review");
@@ -28,11 +28,10 @@ test("an EHS reviewer's sheets", async ({ openDevice }) => {
   await captureScreen(device, "sheets/reject");
   await getSheet(device).getByRole("switch", { name: "It is a duplicate" }).click();
   await captureScreenVariants(device, "sheets/reject-duplicate");
-  await discardSheet(device);
+  await closeSheet(device);
   await goBack(device);
 
-  await page.getByRole("searchbox").fill("Oil drum is leaking");
-  await getRows(device).filter({ hasText: "Pending validation" }).click();
+  await openRow(device, "Oil drum is leaking");
   await captureScreenVariants(device, "hazard-detail/to-validate");
   await captureTallScreen(device, "hazard-detail/to-validate");
   await openSheet(device, "Validate & Close");
@@ -53,7 +52,7 @@ test("an EHS reviewer's sheets", async ({ openDevice }) => {
   await goBack(device);
 
   await page.getByRole("searchbox").fill("Distribution board");
-  await getRows(device).filter({ hasText: "Assigned" }).click();
+  await openRow(device, /Distribution board.*Assigned/);
   await openSheet(device, "Reassign");
   await captureScreenVariants(device, "sheets/reassign");
 });
@@ -73,7 +72,7 @@ test("search, filters and the full history", async ({ openDevice }) => {
   await getButton(device, "Show hazards").click();
   await expect(getSheet(device)).toBeHidden();
   await captureScreen(device, "my-items/filtered");
-  await getRows(device).first().click();
+  await openRow(device, "Closed");
   await captureTallScreen(device, "hazard-detail/closed");
   await goBack(device);
 
@@ -84,7 +83,7 @@ test("search, filters and the full history", async ({ openDevice }) => {
   await device.setOffline(true);
   await page.getByRole("searchbox").fill("overflowing");
   await captureScreen(device, "my-items/search-offline");
-  await getRows(device).filter({ hasText: "Invalid" }).first().click();
+  await openRow(device, /overflowing.*Invalid/);
   await captureScreen(device, "hazard-detail/rejected");
   await goBack(device);
   await device.setOffline(false);
@@ -102,7 +101,7 @@ test("an HOD's escalations and a list from the dashboard", async ({ openDevice }
   await device.openTab("Dashboard");
   const restoreList = await failRequests(device, "/hazards?");
   const releaseList = await holdRequests(device, "/hazards?");
-  await getButton(device, /^Open\b/).click();
+  await getButton(device, /^Open:/).click();
   await captureScreen(device, "hazard-list/loading");
   await releaseList();
   await waitForText(device, "The server had a problem");
@@ -113,7 +112,7 @@ test("an HOD's escalations and a list from the dashboard", async ({ openDevice }
   await captureScreenVariants(device, "hazard-list/filled");
   await goBack(device);
   await device.setOffline(true);
-  await getButton(device, /^Closed\b/).click();
+  await getButton(device, /^Closed:/).click();
   await waitForText(device, "Can't reach Cordon");
   await captureScreen(device, "hazard-list/offline");
 });

@@ -3,7 +3,9 @@ import { expect } from "@playwright/test";
 
 import type { Device } from "../support/device";
 import { getButton } from "../support/reporting";
-import { getSheet } from "../support/resolving";
+import { getDetail, getRows, getSheet } from "../support/resolving";
+
+export const LONG_NAME = "North mezzanine walkway above the finished goods palletising line";
 
 export const LONG_TEXT =
   "The overhead pipe above the main walkway has been dripping since the night shift, and the water now reaches the electrical cabinet beside the roller door. "
@@ -18,6 +20,12 @@ export async function goBack(device: Device): Promise<void> {
   await getButton(device, "Back").click();
 }
 
+/** Opens the first hazard in My Items whose row contains text. */
+export async function openRow(device: Device, text: string | RegExp): Promise<void> {
+  await getRows(device).filter({ hasText: text }).first().click();
+  await expect(getDetail(device)).toBeVisible();
+}
+
 export async function openSheet(device: Device, buttonName: string | RegExp): Promise<void> {
   await getButton(device, buttonName).click();
   await expect(getSheet(device)).toBeInViewport({ ratio: 0.99 });
@@ -25,11 +33,5 @@ export async function openSheet(device: Device, buttonName: string | RegExp): Pr
 
 export async function closeSheet(device: Device): Promise<void> {
   await getSheet(device).getByRole("button", { name: "Close", exact: true }).click();
-  await expect(getSheet(device)).toBeHidden();
-}
-
-export async function discardSheet(device: Device): Promise<void> {
-  await getSheet(device).getByRole("button", { name: "Close", exact: true }).click();
-  await device.page.getByRole("alertdialog").getByRole("button", { name: "Discard" }).click();
   await expect(getSheet(device)).toBeHidden();
 }
