@@ -1,4 +1,4 @@
-// Exports the Android and iOS bundles, and fails if either contains development or test code.
+// Exports the Android and iOS bundles, and fails if either is too large or contains dev or test code.
 import { execFileSync } from "node:child_process";
 import fs from "node:fs";
 import path from "node:path";
@@ -10,6 +10,7 @@ const PLATFORMS = ["android", "ios"];
 // Source maps give paths from the repository root.
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|e2e|benchmarks|mobile\/src\/testing)\//;
 const ENTRY_SOURCE = "/mobile/index.ts";
+const MAX_BYTECODE_MEGABYTES = 7.5;
 
 const outputDirectory = path.join(CACHE_DIRECTORY, "bundles");
 
@@ -39,8 +40,12 @@ function checkBundle(platform: string): void {
   if (developmentSources.length > 0) {
     exitWithMessage(`The ${platform} bundle contains ${developmentSources.join(", ")}`);
   }
-  const megabytes = fs.statSync(mapPath.replace(/\.map$/, "")).size / 1e6;
+  const bundlePath = mapPath.replace(/\.map$/, "");
+  const megabytes = fs.statSync(bundlePath).size / 1e6;
   console.log(`${platform}: ${sources.length} modules, ${megabytes.toFixed(2)} MB, none from dev/`);
+  if (bundlePath.endsWith(".hbc") && megabytes >= MAX_BYTECODE_MEGABYTES) {
+    exitWithMessage(`The ${platform} bytecode must be under ${MAX_BYTECODE_MEGABYTES} MB`);
+  }
 }
 
 exportBundles();
