@@ -38,7 +38,12 @@ async function waitForStableLayout(page: Page): Promise<void> {
 
 async function waitForPhotos(page: Page): Promise<void> {
   await expect(page.getByTestId("loading-photo").filter({ visible: true })).toHaveCount(0);
-  await page.waitForFunction(() => Array.from(document.images).every((image) => image.complete));
+  // Images load lazily, so those on hidden screens or below the fold never complete.
+  await page.waitForFunction(() =>
+    Array.from(document.images)
+      .filter((image) => image.checkVisibility() && image.getBoundingClientRect().y < innerHeight)
+      .every((image) => image.complete),
+  );
 }
 
 async function saveScreenshot(page: Page, name: string): Promise<void> {

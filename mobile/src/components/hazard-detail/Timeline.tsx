@@ -8,7 +8,8 @@ import type { HazardEvent } from "@/lib/api/types";
 import { DetailSection } from "./DetailSection";
 import { TimelineEntry } from "./TimelineEntry";
 
-const COLLAPSED_EVENT_COUNT = 6;
+// A hazard that is closed at the first attempt has seven events, and is shown whole.
+const COLLAPSED_EVENT_COUNT = 7;
 
 export function Timeline({ events }: { events: readonly HazardEvent[] }) {
   const { t } = useTranslation("hazards");
