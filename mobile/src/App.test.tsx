@@ -3,8 +3,13 @@ import { useLocales } from "expo-localization";
 import { Linking } from "react-native";
 
 import { getSessionManager } from "@/lib/auth/shared-session-manager";
-import { buildHazard } from "@/testing/factories";
+import { writeDraft } from "@/lib/database/drafts";
+import { writeOpenPickerKey } from "@/lib/photos/open-picker";
+import { EMPTY_REPORT, getReportDraftKey } from "@/lib/report/report-draft";
+import { getActionDraftKey, getEmptyActionValues } from "@/lib/resolving/action-form";
+import { buildAssignedHazard, buildAssignee, buildHazard } from "@/testing/factories";
 import { createErrorResponse } from "@/testing/fake-api";
+import { getSession } from "@/testing/get-session";
 import { submitOfflineReport } from "@/testing/offline-report";
 import { renderApp } from "@/testing/render-app";
 import { getCurrentRoute } from "@/testing/render-screen";
@@ -81,4 +86,46 @@ test("stops the phone's pushes after a sign-out without a connection", async () 
   await act(() => getSessionManager(services).signOut());
 
   expect(services.push.unregisterDevice).toHaveBeenCalledTimes(1);
+});
+
+describe("after Android killed the app behind the camera", () => {
+  async function arrangeInterruptedForm({ services }, { draftKey, recoveryKey, ...draft }) {
+    await getSession(services).database.write((executor) =>
+      writeDraft(executor, draftKey, { ...draft, isOpen: true }),
+    );
+    await writeOpenPickerKey(services.keyValueStore, recoveryKey);
+    services.imagePicker.getPendingUris.mockResolvedValueOnce(["file:///cache/camera.jpg"]);
+  }
+
+  test("the action form reopens with the photo", async () => {
+    const hazard = buildAssignedHazard({ status: "Acknowledged" });
+    const form = {
+      draftKey: getActionDraftKey(hazard.id),
+      recoveryKey: `${hazard.id}:after`,
+      hazardId: hazard.id,
+      values: getEmptyActionValues("2026-01-12"),
+    };
+
+    await renderApp({
+      user: buildAssignee(),
+      hazards: [hazard],
+      arrange: (device) => arrangeInterruptedForm(device, form),
+    });
+
+    expect(await screen.findByRole("button", { name: "Mark up photo 1" })).toBeOnTheScreen();
+  });
+
+  test("the report reopens although the launch link is delivered again", async () => {
+    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce("cordon://z/zone-token");
+    const form = {
+      draftKey: getReportDraftKey("hazard-1"),
+      recoveryKey: "hazard-1",
+      hazardId: "hazard-1",
+      values: EMPTY_REPORT,
+    };
+
+    await renderApp({ arrange: (device) => arrangeInterruptedForm(device, form) });
+
+    expect(await screen.findByRole("button", { name: "Mark up photo 1" })).toBeOnTheScreen();
+  });
 });

@@ -1,12 +1,13 @@
-import { useMutation } from "@tanstack/react-query";
+import { useIsMutating, useMutation } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 
+import { readOpenPickerKey, writeOpenPickerKey } from "@/lib/photos/open-picker";
 import type { ImagePickResult } from "@/platform/image-picker";
 
 import { useAttachPhoto } from "./use-attach-photo";
 import { useServices } from "./use-services";
 
-const LAST_RECOVERY_KEY_ITEM = "photo-picker:last-recovery-key";
+const ATTACH_MUTATION_KEY = ["attach-picked-photos"];
 
 export type PhotoOrigin = "camera" | "gallery";
 
@@ -25,6 +26,11 @@ interface PhotoPicker {
   deniedOrigin: PhotoOrigin | undefined;
 }
 
+/** A form that was submitted now would lack the photos that are still being stored. */
+export function useIsAttachingPhotos(): boolean {
+  return useIsMutating({ mutationKey: ATTACH_MUTATION_KEY }) > 0;
+}
+
 export function usePhotoPicker({
   remainingCount,
   recoveryKey,
@@ -36,31 +42,32 @@ export function usePhotoPicker({
 
   async function openPicker(origin: PhotoOrigin): Promise<ImagePickResult> {
     await onBeforePick?.();
-    await keyValueStore.setItem(LAST_RECOVERY_KEY_ITEM, recoveryKey);
+    await writeOpenPickerKey(keyValueStore, recoveryKey);
     return origin === "camera"
       ? imagePicker.takePhoto()
       : imagePicker.pickFromGallery(remainingCount);
   }
 
   const attach = useMutation({
-    networkMode: "always",
+    mutationKey: ATTACH_MUTATION_KEY,
     mutationFn: async (uris: string[]) => {
       for (const uri of uris.slice(0, remainingCount)) onAttach(await attachPhoto.mutateAsync(uri));
     },
   });
 
   const pick = useMutation({
-    networkMode: "always",
     mutationFn: openPicker,
     onMutate: () => attach.reset(),
     onSuccess: (result) => {
       if (result.status === "picked") attach.mutate(result.uris);
     },
+    onSettled: () => writeOpenPickerKey(keyValueStore, null),
   });
 
   // Android may kill the app while its camera is open, and keeps the result for the next launch.
   const recoverPhotos = useEffectEvent(async () => {
-    if ((await keyValueStore.getItem(LAST_RECOVERY_KEY_ITEM)) !== recoveryKey) return;
+    if ((await readOpenPickerKey(keyValueStore)) !== recoveryKey) return;
+    await writeOpenPickerKey(keyValueStore, null);
     const uris = await imagePicker.getPendingUris();
     if (uris.length > 0) attach.mutate(uris);
   });

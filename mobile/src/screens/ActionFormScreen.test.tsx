@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 
-import { getSessionManager } from "@/lib/auth/shared-session-manager";
 import { readDraft } from "@/lib/database/drafts";
 import { getActionDraftKey } from "@/lib/resolving/action-form";
 import { buildAssignedHazard, buildAssignee } from "@/testing/factories";
+import { getSession } from "@/testing/get-session";
 import { pressButton, waitForPushedChange } from "@/testing/render-hazard";
 import { renderScreen } from "@/testing/render-screen";
 
@@ -19,6 +19,11 @@ async function renderForm(hazard = buildAssignedHazard({ status: "Acknowledged" 
   return device;
 }
 
+function readActionDraft(services, hazardId) {
+  const { database } = getSession(services);
+  return database.read((executor) => readDraft(executor, getActionDraftKey(hazardId)));
+}
+
 async function takeAfterPhoto() {
   fireEvent.press(
     within(screen.getByLabelText("After photos")).getByRole("button", { name: "Camera" }),
@@ -29,18 +34,25 @@ async function takeAfterPhoto() {
 test("the draft follows every edit, photos included", async () => {
   const hazard = buildAssignedHazard({ status: "Acknowledged" });
   const { services } = await renderForm(hazard);
-  const { database } = getSessionManager(services).store.getState().session!;
 
   await takeAfterPhoto();
 
   await waitFor(async () =>
-    expect(
-      await database.read((executor) => readDraft(executor, getActionDraftKey(hazard.id))),
-    ).toMatchObject({
-      description: "Moved the pallets",
-      afterPhotoIds: [expect.any(String)],
+    expect(await readActionDraft(services, hazard.id)).toMatchObject({
+      values: { description: "Moved the pallets", afterPhotoIds: [expect.any(String)] },
     }),
   );
+});
+
+test("saving the action leaves no draft", async () => {
+  const hazard = buildAssignedHazard({ status: "Acknowledged" });
+  const { api, services } = await renderForm(hazard);
+  await takeAfterPhoto();
+
+  await pressButton("Save Action");
+  await waitForPushedChange(api);
+
+  expect(await readActionDraft(services, hazard.id)).toBeNull();
 });
 
 test("an action needs an after photo", async () => {

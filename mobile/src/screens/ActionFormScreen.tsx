@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { HazardUnavailable } from "@/components/hazard-detail/HazardUnavailable";
@@ -7,12 +7,9 @@ import { ActionForm } from "@/components/workflow/ActionForm";
 import { useDraft } from "@/hooks/use-draft";
 import { useHazard } from "@/hooks/use-hazard";
 import { useReference } from "@/hooks/use-reference";
+import type { FormDraft } from "@/lib/form-draft";
 import { getPlantDate } from "@/lib/hazards/plant-date";
-import {
-  getActionDraftKey,
-  hasActionContent,
-  type ActionValues,
-} from "@/lib/resolving/action-form";
+import { getActionDraftKey, type ActionValues } from "@/lib/resolving/action-form";
 import type { RootScreenProps } from "@/navigation/types";
 
 export function ActionFormScreen({ route }: RootScreenProps<"ActionForm">) {
@@ -20,15 +17,10 @@ export function ActionFormScreen({ route }: RootScreenProps<"ActionForm">) {
   const { t } = useTranslation("hazards");
   const { data: hazard, error, refetch } = useHazard(hazardId);
   const { data: reference, isPending: isReferencePending } = useReference();
-  const { draft, isLoading, saveDraft, clearDraft } = useDraft<ActionValues>(
+  const { draft, isLoading, saveDraft, clearDraft } = useDraft<FormDraft<ActionValues>>(
     getActionDraftKey(hazardId),
   );
   const [openedAt] = useState(Date.now);
-
-  const storeDraft = useCallback(
-    (values: ActionValues) => (hasActionContent(values) ? saveDraft(values) : clearDraft()),
-    [saveDraft, clearDraft],
-  );
 
   if (!hazard || isLoading || isReferencePending) {
     return (
@@ -48,8 +40,8 @@ export function ActionFormScreen({ route }: RootScreenProps<"ActionForm">) {
     <ActionForm
       hazard={hazard}
       today={getPlantDate(openedAt, utcOffsetMinutes)}
-      draft={draft}
-      storeDraft={storeDraft}
+      draft={draft?.values ?? null}
+      draftStore={{ saveDraft, clearDraft }}
     />
   );
 }

@@ -153,6 +153,21 @@ describe("photos", () => {
     expect(services.imagePicker.getPendingUris).not.toHaveBeenCalled();
   });
 
+  test("Submit waits for every picked photo to be stored", async () => {
+    const { imagePicker } = (await renderForm()).services;
+    const uris = ["file:///a.jpg", "file:///b.jpg"];
+    jest.mocked(imagePicker.pickFromGallery).mockResolvedValue({ status: "picked", uris });
+    jest
+      .mocked(imagePicker.encodeJpeg)
+      .mockResolvedValueOnce({ uri: "file:///a.jpg", width: 1, height: 1 })
+      .mockReturnValueOnce(new Promise(() => {}));
+
+    await pressControl("button", "Gallery");
+    await screen.findByRole("button", { name: "Mark up photo 1" });
+
+    expect(screen.getByRole("button", { name: "Submit" })).toBeDisabled();
+  });
+
   test("undoing the only mark keeps the original photo", async () => {
     await renderForm();
     await fillForm();

@@ -1,6 +1,7 @@
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useTranslation } from "react-i18next";
 
+import { SetupPrompt } from "@/components/admin/SetupPrompt";
 import { DraftList } from "@/components/report/DraftList";
 import { GreetingHeader } from "@/components/report/GreetingHeader";
 import { LocationsUnavailable } from "@/components/report/LocationsUnavailable";
@@ -12,6 +13,7 @@ import { PullProgress } from "@/components/sync/PullProgress";
 import { LabeledButton, ScreenLayout } from "@/components/ui";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { useReference } from "@/hooks/use-reference";
+import { useReopenInterruptedForm } from "@/hooks/use-reopen-interrupted-form";
 import { useSyncNow } from "@/hooks/use-sync-now";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 import type { TabScreenProps } from "@/navigation/types";
@@ -21,11 +23,13 @@ export function ReportScreen({ navigation }: TabScreenProps<"Report">) {
   const { data: reference } = useReference();
   const { isOnline, lastError } = useSyncStatus();
   const pullToRefresh = usePullToRefresh(useSyncNow());
+  useReopenInterruptedForm();
   const areLocationsUnavailable = reference === null && (!isOnline || lastError !== null);
 
   return (
     <ScreenLayout header={<GreetingHeader />} {...pullToRefresh}>
       {areLocationsUnavailable ? <LocationsUnavailable /> : null}
+      <SetupPrompt />
       <ScanCard onPress={() => navigation.navigate("Scan")} />
       <LabeledButton
         variant="secondary"

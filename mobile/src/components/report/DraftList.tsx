@@ -1,7 +1,5 @@
-import { useIsFocused } from "@react-navigation/native";
 import FilePenLine from "lucide-react-native/icons/file-pen-line";
 import Trash2 from "lucide-react-native/icons/trash-2";
-import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -21,22 +19,12 @@ import {
 } from "@/lib/report/report-draft";
 import { spacing } from "@/theme";
 
-/** Lists unfinished reports, and at launch reopens the one that was on screen when the app ended. */
+/** Lists the unfinished reports. */
 export function DraftList({ onResume }: { onResume: (hazardId: string) => void }) {
   const { t } = useTranslation("report");
   const confirm = useConfirm();
-  const isFocused = useIsFocused();
   const { data: drafts } = useDrafts<ReportDraft>(REPORT_DRAFT_KEY_PREFIX);
   const deleteDraft = useDeleteDraft();
-  const hasCheckedAtLaunch = useRef(false);
-
-  useEffect(() => {
-    if (!drafts || hasCheckedAtLaunch.current) return;
-    hasCheckedAtLaunch.current = true;
-    const newestDraft = drafts[0]?.value;
-    // Not focused: a link or a notification has opened another screen, which takes precedence.
-    if (newestDraft?.isOpen && isFocused) onResume(newestDraft.hazardId);
-  }, [drafts, isFocused, onResume]);
 
   async function discardDraft(key: string) {
     const isConfirmed = await confirm({

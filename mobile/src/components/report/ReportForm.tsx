@@ -5,6 +5,7 @@ import Siren from "lucide-react-native/icons/siren";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { useRefusalMessage } from "@/components/sync/use-refusal-message";
 import {
   InlineBanner,
   LabeledButton,
@@ -14,13 +15,14 @@ import {
   SwitchRow,
   ThemedText,
 } from "@/components/ui";
-import { useErrorMessage } from "@/hooks/use-error-message";
+import { useIsAttachingPhotos } from "@/hooks/use-photo-picker";
 import { useSubmitChange } from "@/hooks/use-submit-change";
 import { createHazardSchema } from "@/lib/hazards/schemas";
 import type { OutboxEntry } from "@/lib/hazards/types";
 import { LIMITS } from "@/lib/hazards/workflow";
 import {
   getReportDraftKey,
+  hasReportContent,
   type ReportPayload,
   type ReportValues,
 } from "@/lib/report/report-draft";
@@ -31,7 +33,7 @@ import { LinkedZoneResolver } from "./LinkedZoneResolver";
 import { LocationCard } from "./LocationCard";
 import { PhotoField } from "./PhotoField";
 import { RiskPicker } from "./RiskPicker";
-import { useReportAutosave, type ReportDraftStore } from "./use-report-autosave";
+import { useDraftAutosave, type DraftStore } from "./use-draft-autosave";
 
 const REQUIRED_FIELDS = ["zoneId", "risk", "description"] as const;
 
@@ -42,7 +44,7 @@ interface ReportFormProps {
   qrToken?: string;
   /** The refused report that this one replaces. */
   refusedEntry?: OutboxEntry;
-  draftStore: ReportDraftStore;
+  draftStore: DraftStore<ReportValues>;
   onSubmitted: () => void;
 }
 
@@ -55,13 +57,14 @@ export function ReportForm({
   onSubmitted,
 }: ReportFormProps) {
   const { t } = useTranslation("report");
-  const getErrorMessage = useErrorMessage();
+  const refusalMessage = useRefusalMessage(refusedEntry);
   const submitChange = useSubmitChange();
   const form = useForm<ReportPayload>({
     defaultValues: initialValues,
     resolver: zodResolver(createHazardSchema),
   });
-  const autosave = useReportAutosave({ hazardId, form, draftStore });
+  const autosave = useDraftAutosave({ hazardId, form, draftStore, hasContent: hasReportContent });
+  const isAttachingPhotos = useIsAttachingPhotos();
 
   const { control } = form;
   const { errors, isSubmitting } = form.formState;
@@ -128,7 +131,7 @@ export function ReportForm({
           ) : null}
           <LabeledButton
             label={t("form.submit")}
-            disabled={!hasPhoto}
+            disabled={!hasPhoto || isAttachingPhotos}
             loading={isSubmitting}
             onPress={() => void form.handleSubmit(submitReport)()}
           />
@@ -136,11 +139,7 @@ export function ReportForm({
       }
     >
       {refusedEntry ? (
-        <InlineBanner
-          variant="danger"
-          title={t("form.refusedTitle")}
-          message={getErrorMessage(refusedEntry.error?.code)}
-        />
+        <InlineBanner variant="danger" title={t("form.refusedTitle")} message={refusalMessage} />
       ) : null}
       {qrToken ? (
         <LinkedZoneResolver

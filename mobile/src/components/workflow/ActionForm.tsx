@@ -1,21 +1,24 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { ReturnReasonBanner } from "@/components/hazard-detail/ReturnReasonBanner";
+import { HazardHeadline } from "@/components/hazards/HazardHeadline";
 import { IconText } from "@/components/hazards/IconText";
+import { useDraftAutosave, type DraftStore } from "@/components/report/use-draft-autosave";
 import {
   InlineBanner,
   LabeledButton,
   ScreenHeader,
   ScreenLayout,
-  ThemedText,
+  SurfaceCard,
   useConfirm,
 } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
+import { useIsAttachingPhotos } from "@/hooks/use-photo-picker";
 import { getAvailableCommands } from "@/lib/hazards/commands";
 import { addActionSchema } from "@/lib/hazards/schemas";
 import type { LocalHazard } from "@/lib/hazards/types";
@@ -23,6 +26,7 @@ import { createId } from "@/lib/ids";
 import {
   getActionDraftKey,
   getEmptyActionValues,
+  hasActionContent,
   type ActionValues,
 } from "@/lib/resolving/action-form";
 
@@ -34,11 +38,11 @@ interface ActionFormProps {
   /** Today at the hazard's plant, as yyyy-MM-dd. */
   today: string;
   draft: ActionValues | null;
-  storeDraft: (values: ActionValues) => Promise<void>;
+  draftStore: DraftStore<ActionValues>;
 }
 
 /** Every edit is stored as a draft, so leaving the form or killing the app loses nothing. */
-export function ActionForm({ hazard, today, draft, storeDraft }: ActionFormProps) {
+export function ActionForm({ hazard, today, draft, draftStore }: ActionFormProps) {
   const { t } = useTranslation(["hazards", "common"]);
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -47,24 +51,29 @@ export function ActionForm({ hazard, today, draft, storeDraft }: ActionFormProps
     draftKey: getActionDraftKey(hazard.id),
     onSaved: navigation.goBack,
   });
-  const [isDraftRestored, setDraftRestored] = useState(draft !== null);
-  const { control, handleSubmit, subscribe, getValues, reset, formState } = useForm<ActionValues>({
+  const [isDraftRestored, setDraftRestored] = useState(draft !== null && hasActionContent(draft));
+  const form = useForm<ActionValues>({
     defaultValues: draft ?? getEmptyActionValues(today),
     resolver: zodResolver(addActionSchema),
   });
+  const { control, handleSubmit, reset, formState } = form;
+  const autosave = useDraftAutosave({
+    hazardId: hazard.id,
+    form,
+    draftStore,
+    hasContent: hasActionContent,
+  });
+  const isAttachingPhotos = useIsAttachingPhotos();
   const isAllowed = getAvailableCommands(hazard, user).some(
     ({ type, blockedReason }) => type === "add_action" && !blockedReason,
   );
 
-  useEffect(
-    () =>
-      subscribe({ formState: { values: true }, callback: ({ values }) => void storeDraft(values) }),
-    [subscribe, storeDraft],
-  );
-
-  const submitForm = handleSubmit((values) =>
-    saveChange({ type: "add_action", payload: { ...values, actionId: createId() } }),
-  );
+  const submitForm = handleSubmit(async (values) => {
+    autosave.setEnabled(false);
+    await saveChange({ type: "add_action", payload: { ...values, actionId: createId() } });
+    // The form is still open if the save failed.
+    autosave.setEnabled(true);
+  });
 
   async function discardDraft(): Promise<void> {
     const isConfirmed = await confirm({
@@ -92,16 +101,16 @@ export function ActionForm({ hazard, today, draft, storeDraft }: ActionFormProps
           )}
           <LabeledButton
             label={t("actionForm.submit")}
-            disabled={!isAllowed}
+            disabled={!isAllowed || isAttachingPhotos}
             loading={formState.isSubmitting}
             onPress={() => void submitForm()}
           />
         </>
       }
     >
-      <ThemedText variant="supporting" color="textSecondary" numberOfLines={2}>
-        {[hazard.refNo, hazard.description].filter(Boolean).join(" · ")}
-      </ThemedText>
+      <SurfaceCard>
+        <HazardHeadline hazard={hazard} />
+      </SurfaceCard>
       {isDraftRestored ? (
         <InlineBanner
           variant="info"
@@ -114,7 +123,7 @@ export function ActionForm({ hazard, today, draft, storeDraft }: ActionFormProps
         hazard={hazard}
         control={control}
         today={today}
-        onBeforePick={() => storeDraft(getValues())}
+        onBeforePick={autosave.saveNow}
       />
     </ScreenLayout>
   );

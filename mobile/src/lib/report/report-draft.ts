@@ -1,5 +1,6 @@
 import type { z } from "zod";
 
+import type { FormDraft } from "@/lib/form-draft";
 import type { createHazardSchema } from "@/lib/hazards/schemas";
 
 export const REPORT_DRAFT_KEY_PREFIX = "report:";
@@ -9,12 +10,7 @@ export type ReportPayload = z.infer<typeof createHazardSchema>;
 /** An unfinished report. `zoneId` is empty and `risk` is absent until the user chooses them. */
 export type ReportValues = Omit<ReportPayload, "risk"> & Partial<Pick<ReportPayload, "risk">>;
 
-export interface ReportDraft {
-  hazardId: string;
-  values: ReportValues;
-  /** True until the user leaves the form, so at launch it means that the app was killed. */
-  isOpen: boolean;
-}
+export type ReportDraft = FormDraft<ReportValues>;
 
 export const EMPTY_REPORT: ReportValues = {
   zoneId: "",

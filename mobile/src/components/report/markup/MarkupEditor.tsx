@@ -44,7 +44,6 @@ export function MarkupEditor({ photoId, onSave, onClose }: MarkupEditorProps) {
   const [marks, setMarks] = useState<Mark[]>([]);
 
   const save = useMutation({
-    networkMode: "always",
     mutationFn: async () =>
       attachPhoto.mutateAsync(await captureRef(canvasRef, { format: "jpg", quality: 1 })),
     onSuccess: (markedPhotoId) => onSave(markedPhotoId),

@@ -1,23 +1,24 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useEffect, useEffectEvent, useRef } from "react";
-import type { UseFormReturn } from "react-hook-form";
+import type { FieldValues, UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { showToast } from "@/components/ui";
-import { hasReportContent, type ReportDraft, type ReportPayload } from "@/lib/report/report-draft";
+import type { FormDraft } from "@/lib/form-draft";
 
-export interface ReportDraftStore {
-  saveDraft: (draft: ReportDraft) => Promise<void>;
+export interface DraftStore<Values> {
+  saveDraft: (draft: FormDraft<Values>) => Promise<void>;
   clearDraft: () => Promise<void>;
 }
 
-interface ReportAutosaveOptions {
+interface DraftAutosaveOptions<Values extends FieldValues> {
   hazardId: string;
-  form: UseFormReturn<ReportPayload>;
-  draftStore: ReportDraftStore;
+  form: UseFormReturn<Values>;
+  draftStore: DraftStore<Values>;
+  hasContent: (values: Values) => boolean;
 }
 
-interface ReportAutosave {
+interface DraftAutosave {
   /** Never rejects: a full disk must not keep the picker from opening. */
   saveNow: () => Promise<void>;
   /** Disable before submitting, or leaving the screen would store the draft again. */
@@ -25,11 +26,12 @@ interface ReportAutosave {
 }
 
 /** Stores the form on every change. On leaving the screen, keeps the draft only if it has content. */
-export function useReportAutosave({
+export function useDraftAutosave<Values extends FieldValues>({
   hazardId,
   form,
   draftStore,
-}: ReportAutosaveOptions): ReportAutosave {
+  hasContent,
+}: DraftAutosaveOptions<Values>): DraftAutosave {
   const { t } = useTranslation("report");
   const navigation = useNavigation();
   const isEnabled = useRef(true);
@@ -38,7 +40,7 @@ export function useReportAutosave({
     if (!isEnabled.current) return;
     const values = form.getValues();
     try {
-      if (!isOpen && !hasReportContent(values)) return await draftStore.clearDraft();
+      if (!isOpen && !hasContent(values)) return await draftStore.clearDraft();
       await draftStore.saveDraft({ hazardId, values, isOpen });
       if (!isOpen) showToast(t("drafts.saved"));
     } catch {
