@@ -1,5 +1,7 @@
 import { millisecondsInDay } from "date-fns/constants";
 
+import { listDrafts, writeDraft } from "@/lib/database/drafts";
+import { getReportDraftKey } from "@/lib/report/report-draft";
 import { buildAssignedHazard, buildAssignee, buildReportPayload } from "@/testing/factories";
 import { createSignedInPhone } from "@/testing/test-phone";
 
@@ -151,3 +153,16 @@ test("discarding a refused report removes it with its comment and photos", async
   const records = [phone.listHazards(), phone.readOutbox(), phone.listPhotoUploads()];
   expect(await Promise.all(records)).toEqual([[], [], []]);
 });
+
+test.each(["apply_again", "resend_with_current_time"])(
+  "resolving a refused report with %s leaves no correction draft to submit a second time",
+  async (resolution) => {
+    const { phone, entry, hazardId } = await arrangeRefusedReport("invalid");
+    const { database } = phone.session;
+    await database.write((executor) => writeDraft(executor, getReportDraftKey(hazardId), {}));
+
+    await resolveChange(phone.session, entry.id, resolution);
+
+    expect(await database.read((executor) => listDrafts(executor, ""))).toEqual([]);
+  },
+);

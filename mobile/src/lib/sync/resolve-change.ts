@@ -1,8 +1,10 @@
 import type { Executor } from "@/lib/database/database";
+import { deleteDraft } from "@/lib/database/drafts";
 import { getChangeText } from "@/lib/hazards/changes";
 import { deleteHazards, readHazards, updateListRows } from "@/lib/hazards/hazard-store";
 import type { LocalHazard, OutboxEntry } from "@/lib/hazards/types";
 import { isVersioned } from "@/lib/hazards/workflow";
+import { getReportDraftKey } from "@/lib/report/report-draft";
 
 import { readServerTime } from "./clock";
 import { type SyncContext, writeRecords } from "./context";
@@ -88,12 +90,12 @@ async function applyResolution(
 }
 
 /** Does nothing when the change is no longer in conflict or refused, as after a double tap. */
-export function resolveChange(
+export async function resolveChange(
   context: SyncContext,
   changeId: string,
   resolution: Resolution,
 ): Promise<void> {
-  return writeRecords(context, async (executor) => {
+  await writeRecords(context, async (executor) => {
     const entries = await readOutbox(executor);
     const entry = entries.find((candidate) => candidate.id === changeId);
     if (entry === undefined || !hasFailed(entry)) {
@@ -104,5 +106,10 @@ export function resolveChange(
       .filter((candidate) => candidate.hazardId === entry.hazardId);
     await applyResolution(context, executor, entry, laterEntries, resolution);
     await updateListRows(executor, context.viewerStore.getState(), [entry.hazardId]);
+    // The report is on its way as it was. Its unfinished correction would create it a second time.
+    if (entry.type === "create_hazard" && resolution !== "discard") {
+      await deleteDraft(executor, getReportDraftKey(entry.hazardId));
+    }
   });
+  context.notifyChange("drafts");
 }
