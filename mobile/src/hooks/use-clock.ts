@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
-export const CLOCK_TICK_MS = 10_000;
+const CLOCK_TICK_MS = 10_000;
 
 const listeners = new Set<() => void>();
 let stopClock: (() => void) | undefined;

@@ -3,7 +3,7 @@ import type { FileStore, UploadRequest } from "@/platform/files";
 import { NetworkError } from "./errors";
 
 export const REQUEST_TIMEOUT_MS = 30_000;
-export const TRANSFER_TIMEOUT_MS = 120_000;
+const TRANSFER_TIMEOUT_MS = 120_000;
 
 const BODYLESS_STATUSES = [204, 304];
 const FILE_PATH_PATTERN = /\/(photos|exports)\/|\.pdf\b/;

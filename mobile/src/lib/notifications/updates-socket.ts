@@ -1,18 +1,13 @@
+import { type BackoffPolicy, computeJitteredRetryDelay } from "@/lib/sync/backoff";
+
 export const PING_INTERVAL_MS = 25_000;
-export const MIN_RECONNECT_DELAY_MS = 1_000;
-export const MAX_RECONNECT_DELAY_MS = 30_000;
+export const RECONNECT_BACKOFF: BackoffPolicy = { initialDelayMs: 1_000, maxDelayMs: 30_000 };
 
 export interface UpdatesSocketOptions {
   apiUrl: string;
   getAccessToken: () => Promise<string>;
   onHazardsChange: () => void;
   onNotificationsChange: () => void;
-}
-
-/** Half of the delay is random, so that a restarted server does not get every phone at once. */
-export function computeReconnectDelay(failureCount: number): number {
-  const delay = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
-  return delay / 2 + Math.random() * (delay / 2);
 }
 
 /** Keeps one socket open until `stop`. Messages carry no data: they only say what to refetch. */
@@ -74,8 +69,9 @@ export class UpdatesSocket {
 
   private scheduleReconnect(): void {
     this.stop();
-    this.setTimer(() => this.start(), computeReconnectDelay(this.failureCount));
     this.failureCount += 1;
+    const delayMs = computeJitteredRetryDelay(this.failureCount, RECONNECT_BACKOFF);
+    this.setTimer(() => this.start(), delayMs);
   }
 
   private setTimer(callback: () => void, delayMs: number): void {

@@ -1,6 +1,6 @@
 import { PHOTO_BACKOFF } from "@/lib/photos/upload-queue";
 
-import { type BackoffPolicy, computeRetryDelay } from "./backoff";
+import { type BackoffPolicy, computeJitteredRetryDelay } from "./backoff";
 import type { SyncContext } from "./context";
 import type { SyncEngine } from "./sync-engine";
 
@@ -23,8 +23,7 @@ export function startSyncScheduler(context: SyncContext, engine: SyncEngine): ()
     failureCount = lastError === null ? 0 : failureCount + 1;
     let delayMs = photoCount > failedPhotoCount ? PHOTO_BACKOFF.initialDelayMs : SYNC_INTERVAL_MS;
     if (failureCount > 0) {
-      // Jitter spreads the retries of a whole shift after a server outage.
-      delayMs = computeRetryDelay(failureCount, SYNC_BACKOFF) * (0.5 + Math.random() / 2);
+      delayMs = computeJitteredRetryDelay(failureCount, SYNC_BACKOFF);
     }
     clearTimeout(timeoutId);
     timeoutId = setTimeout(() => void engine.sync(), delayMs);
