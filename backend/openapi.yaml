@@ -1871,6 +1871,182 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /hazards/count:
+    get:
+      operationId: countHazards
+      description: The total of a list. It reads every match, so a page does not wait
+        for it.
+      parameters:
+      - in: query
+        name: ackDueFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: ackDueTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: ackOnTime
+        schema:
+          type: boolean
+      - in: query
+        name: category
+        schema:
+          enum:
+          - Safety
+          - Health
+          - Environment
+          - NearMiss
+          type: string
+          x-spec-enum-id: 633ff375e42fdc54
+          minLength: 1
+      - in: query
+        name: closeDueFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: closeDueTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: closedFrom
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: closedTo
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: controlType
+        schema:
+          enum:
+          - elimination
+          - substitution
+          - engineering
+          - administrative
+          - ppe
+          type: string
+          x-spec-enum-id: 112bf4a080bb8bc8
+          minLength: 1
+      - in: query
+        name: escalated
+        schema:
+          type: boolean
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: list
+        schema:
+          enum:
+          - mine
+          - tasks
+          - review
+          - escalations
+          type: string
+          x-spec-enum-id: ddf7170abd58ee8b
+          minLength: 1
+      - in: query
+        name: onTime
+        schema:
+          type: boolean
+      - in: query
+        name: overdue
+        schema:
+          type: boolean
+      - in: query
+        name: ownPlants
+        schema:
+          type: boolean
+      - in: query
+        name: plant
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: recurring
+        schema:
+          type: boolean
+      - in: query
+        name: reportedBefore
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: risk
+        schema:
+          enum:
+          - High
+          - Medium
+          - Low
+          type: string
+          x-spec-enum-id: 7585ef28afdca323
+          minLength: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 200
+      - in: query
+        name: state
+        schema:
+          enum:
+          - open
+          - closed
+          - valid
+          type: string
+          x-spec-enum-id: 3ebd220686877d02
+          minLength: 1
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            enum:
+            - Reported
+            - Assigned
+            - Acknowledged
+            - PendingValidation
+            - Returned
+            - Closed
+            - Invalid
+            type: string
+            x-spec-enum-id: b3a859d1060545f1
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: zone
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - hazards
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HazardCount'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /health:
     get:
       operationId: getHealth
@@ -3769,6 +3945,13 @@ components:
       - authorName
       - id
       - text
+    HazardCount:
+      type: object
+      properties:
+        totalCount:
+          type: integer
+      required:
+      - totalCount
     HazardEvent:
       type: object
       properties:
@@ -3938,12 +4121,9 @@ components:
           type:
           - string
           - 'null'
-        totalCount:
-          type: integer
       required:
       - hazards
       - nextCursor
-      - totalCount
     HazardPhoto:
       type: object
       properties:

@@ -10,6 +10,7 @@ from cordon.dashboard.periods import ONE_DAY, Period
 from cordon.dashboard.selection import Selection
 from cordon.hazards import conditions
 from cordon.hazards.choices import Risk, Status
+from cordon.hazards.local_dates import build_date_range_condition
 
 MAX_ZONE_COUNT = 20
 MAX_RECURRING_ZONE_COUNT = 50
@@ -95,7 +96,7 @@ def count_closures_by_week_and_control_type(selection: Selection, period: Period
 
 def count_open_by_risk(selection: Selection, period: Period) -> list[Row]:
     """Count the hazards that are open now, whenever they were reported."""
-    is_older = conditions.build_date_range_condition(
+    is_older = build_date_range_condition(
         "reported_at", selection.plants, None, period.first_date - ONE_DAY
     )
     return list(

@@ -18,6 +18,7 @@ from cordon.common.serializers import (
 )
 from cordon.hazards import conditions
 from cordon.hazards.choices import Category, ControlType, Risk, Status
+from cordon.hazards.local_dates import build_date_range_condition
 from cordon.hazards.models import Hazard
 from cordon.hazards.search import build_search_condition
 from cordon.hazards.visibility import Scope
@@ -140,7 +141,7 @@ def _build_date_conditions(filters: dict[str, Any], now: datetime) -> Iterator[Q
     plants = Plant.objects.only("time_zone")
     for field, first_date, last_date in date_ranges:
         if first_date or last_date:
-            yield conditions.build_date_range_condition(field, plants, first_date, last_date)
+            yield build_date_range_condition(field, list(plants), first_date, last_date)
             if field in ("close_due_at", "ack_due_at"):
                 # Compliance counts only the hazards that are already due.
                 yield Q(**{f"{field}__lte": now})

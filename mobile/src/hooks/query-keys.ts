@@ -28,6 +28,7 @@ export const queryKeys = {
 
   dashboard: (params?: object) => buildKey("dashboard", params),
   remoteHazards: (filter?: RemoteHazardFilter) => buildKey("remote-hazards", filter),
+  remoteHazardCount: (filter: RemoteHazardFilter) => ["remote-hazards", "count", filter] as const,
   notifications: () => ["notifications"] as const,
   notificationPages: () => ["notifications", "pages"] as const,
   readMarks: () => ["read-marks"] as const,

@@ -1,4 +1,4 @@
-import { useInfiniteQuery } from "@tanstack/react-query";
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 
 import { unwrapResponse } from "@/lib/api/client";
 import type { RemoteHazardFilter } from "@/lib/api/types";
@@ -22,5 +22,17 @@ export function useRemoteHazards(filter: RemoteHazardFilter, { enabled = true } 
       return { ...page, hazards: page.hazards.map(toHazardListItem) };
     },
     getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
+/** A request of its own, because counting a long history takes longer than reading its first page. */
+export function useRemoteHazardCount(filter: RemoteHazardFilter) {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.remoteHazardCount(filter),
+    queryFn: async ({ signal }) => {
+      const request = api.GET("/hazards/count", { params: { query: filter }, signal });
+      return (await unwrapResponse(request)).totalCount;
+    },
   });
 }

@@ -18,7 +18,7 @@ import {
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useErrorMessage } from "@/hooks/use-error-message";
 import { useFormat } from "@/hooks/use-format";
-import { useRemoteHazards } from "@/hooks/use-remote-hazards";
+import { useRemoteHazardCount, useRemoteHazards } from "@/hooks/use-remote-hazards";
 import { toHazardEntry } from "@/lib/resolving/list-sections";
 import { hasPlantWideScope } from "@/lib/resolving/list-tabs";
 import type { RootScreenProps } from "@/navigation/types";
@@ -32,24 +32,32 @@ export function HazardListScreen({ route }: RootScreenProps<"HazardList">) {
   const getErrorMessage = useErrorMessage();
   const user = useCurrentUser();
   const query = useRemoteHazards(filter);
+  const countQuery = useRemoteHazardCount(filter);
 
   const pages = query.data?.pages;
   const entries = useMemo(
     () => pages?.flatMap((page) => page.hazards.map(toHazardEntry)) ?? [],
     [pages],
   );
-  const totalCount = pages?.[0]?.totalCount;
+  const totalCount = countQuery.data;
+
+  function refresh(): Promise<unknown> {
+    return Promise.all([query.refetch(), countQuery.refetch()]);
+  }
 
   function loadMore(): void {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
   }
 
   function renderHeader(): ReactElement | null {
-    if (totalCount === undefined) return null;
+    if (!pages) return null;
     return (
       <View style={styles.header}>
         <ThemedText variant="sectionTitle" tabular testID="hazard-list-total">
-          {t("list.total", { count: totalCount, total: formatNumber(totalCount) })}
+          {/* The space keeps the line's height until the total arrives. */}
+          {totalCount === undefined
+            ? " "
+            : t("list.total", { count: totalCount, total: formatNumber(totalCount) })}
         </ThemedText>
         {hasPlantWideScope(user) || filter.list ? null : (
           <InlineBanner variant="info" icon={Eye} message={t("list.limitedScope")} />
@@ -61,9 +69,7 @@ export function HazardListScreen({ route }: RootScreenProps<"HazardList">) {
   function renderEmptyState(): ReactElement {
     if (query.isPending) return <HazardListSkeleton />;
     if (query.isError)
-      return (
-        <ErrorState message={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />
-      );
+      return <ErrorState message={getErrorMessage(query.error)} onRetry={() => void refresh()} />;
     return <EmptyListMessage icon={ClipboardList} message={t("list.empty")} />;
   }
 
@@ -90,7 +96,7 @@ export function HazardListScreen({ route }: RootScreenProps<"HazardList">) {
         header={renderHeader()}
         footer={renderFooter()}
         emptyState={renderEmptyState()}
-        onRefresh={query.refetch}
+        onRefresh={refresh}
         onEndReached={loadMore}
       />
     </ScreenLayout>

@@ -118,31 +118,34 @@ class Hazard(models.Model):
                 condition=Q(admin_may_validate=True),
                 name="hazard_admin_may_validate",
             ),
-            # The dashboard reads only these covering indexes.
+            # The dashboard reads only these covering indexes. Fixed-width columns come first,
+            # because PostgreSQL locates them without reading the columns before them.
             models.Index(
                 fields=["plant", "reported_at"],
-                include=["status", "category", "risk", "zone", "recurring"],
+                include=["zone", "recurring", "status", "category", "risk"],
                 name="hazard_plant_reported",
             ),
             models.Index(
                 fields=["plant", "closed_at"],
-                include=["status", "category", "reported_at", "control_type"],
+                include=["reported_at", "category", "control_type"],
                 condition=Q(closed_at__isnull=False),
                 name="hazard_plant_closed",
             ),
             models.Index(
                 fields=["plant", "close_due_at"],
-                include=["status", "category", "closed_at"],
+                include=["closed_at", "category"],
+                condition=~Q(status=Status.INVALID),
                 name="hazard_plant_close_due",
             ),
             models.Index(
                 fields=["plant", "ack_due_at"],
-                include=["status", "category", "acknowledged_at"],
+                include=["acknowledged_at", "category"],
+                condition=~Q(status=Status.INVALID),
                 name="hazard_plant_ack_due",
             ),
             models.Index(
                 fields=["plant", "reported_at"],
-                include=["category", "risk", "acknowledged_at", "ack_due_at", "close_due_at"],
+                include=["ack_due_at", "close_due_at", "acknowledged_at", "category", "risk"],
                 condition=Q(status__in=OPEN_STATUSES),
                 name="hazard_plant_open",
             ),

@@ -50,7 +50,7 @@ def get_access(site, user, hazard):
         "detail": client.get(f"/hazards/{hazard.id}").status_code,
         "photo": client.get(f"/photos/{hazard.photos.get().id}").status_code,
         "comment": site.push(user, "add_comment", hazard)["status"],
-        "listed": client.get("/hazards").json()["totalCount"],
+        "listed": len(client.get("/hazards").json()["hazards"]),
         "pulled": len(client.get("/sync/pull").json()["hazards"]),
     }
 

@@ -13,7 +13,7 @@ from cordon.hazards.filters import HazardFilterSerializer, filter_hazards
 from cordon.hazards.paging import get_page
 from cordon.hazards.serialization import serialize_hazards
 from cordon.hazards.serializers.hazard import HazardSerializer
-from cordon.hazards.visibility import filter_visible_hazards
+from cordon.hazards.visibility import Scope
 
 DEFAULT_PAGE_SIZE = 50
 MAX_PAGE_SIZE = 200
@@ -27,6 +27,9 @@ class PageQuerySerializer(CamelCaseSerializer):
 class HazardPageSerializer(CamelCaseSerializer):
     hazards = HazardSerializer(many=True)
     next_cursor = serializers.CharField(allow_null=True)
+
+
+class HazardCountSerializer(CamelCaseSerializer):
     total_count = serializers.IntegerField()
 
 
@@ -43,22 +46,32 @@ class HazardListView(APIView):
             filter_hazards(user, request.query_params),
             cursor=page_query.get("cursor"),
             limit=page_query.get("limit", DEFAULT_PAGE_SIZE),
-            is_search=bool(request.query_params.get("search")),
         )
         return Response(
             {
-                "hazards": serialize_hazards(page.hazards, user),
+                "hazards": serialize_hazards(page.hazard_ids, Scope(user)),
                 "nextCursor": page.next_cursor,
-                "totalCount": page.total_count,
             }
         )
+
+
+class HazardCountView(APIView):
+    """The total of a list. It reads every match, so a page does not wait for it."""
+
+    @extend_schema(
+        operation_id="countHazards",
+        parameters=[HazardFilterSerializer],
+        responses=HazardCountSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        hazards = filter_hazards(get_request_user(request), request.query_params)
+        return Response({"totalCount": hazards.count()})
 
 
 class HazardDetailView(APIView):
     @extend_schema(operation_id="getHazard", responses=HazardSerializer)
     def get(self, request: Request, id: UUID) -> Response:
-        user = get_request_user(request)
-        rows = serialize_hazards(filter_visible_hazards(user).filter(id=id), user)
-        if not rows:
+        scope = Scope(get_request_user(request))
+        if not scope.filter_visible_hazards().filter(id=id).exists():
             raise NotFound
-        return Response(rows[0])
+        return Response(serialize_hazards([id], scope)[0])

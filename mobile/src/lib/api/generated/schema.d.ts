@@ -661,6 +661,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/hazards/count": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description The total of a list. It reads every match, so a page does not wait for it. */
+        get: operations["countHazards"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/health": {
         parameters: {
             query?: never;
@@ -1367,6 +1384,9 @@ export interface components {
             /** Format: date-time */
             at: string;
         };
+        HazardCount: {
+            totalCount: number;
+        };
         HazardEvent: {
             /** Format: uuid */
             id: string;
@@ -1428,7 +1448,6 @@ export interface components {
         HazardPage: {
             hazards: components["schemas"]["Hazard"][];
             nextCursor: string | null;
-            totalCount: number;
         };
         HazardPhoto: {
             /** Format: uuid */
@@ -3502,6 +3521,59 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Hazard"];
+                };
+            };
+            /** @description Refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    countHazards: {
+        parameters: {
+            query?: {
+                ackDueFrom?: string;
+                ackDueTo?: string;
+                ackOnTime?: boolean;
+                category?: "Safety" | "Health" | "Environment" | "NearMiss";
+                closeDueFrom?: string;
+                closeDueTo?: string;
+                closedFrom?: string;
+                closedTo?: string;
+                controlType?: "elimination" | "substitution" | "engineering" | "administrative" | "ppe";
+                escalated?: boolean;
+                from?: string;
+                list?: "mine" | "tasks" | "review" | "escalations";
+                onTime?: boolean;
+                overdue?: boolean;
+                ownPlants?: boolean;
+                plant?: string;
+                recurring?: boolean;
+                reportedBefore?: string;
+                risk?: "High" | "Medium" | "Low";
+                search?: string;
+                state?: "open" | "closed" | "valid";
+                status?: ("Reported" | "Assigned" | "Acknowledged" | "PendingValidation" | "Returned" | "Closed" | "Invalid")[];
+                to?: string;
+                zone?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["HazardCount"];
                 };
             };
             /** @description Refused */
