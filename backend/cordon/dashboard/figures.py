@@ -148,13 +148,16 @@ def get_performance_figures(selection: Selection, period: Period, filters: ListF
     }
 
 
-def get_previous_figures(selection: Selection, period: Period) -> Row:
-    closures = aggregates.summarize_closures(selection, period)
+def get_previous_figures(selection: Selection, period: Period, _filters: ListFilters) -> Row:
+    previous = period.get_previous()
+    closures = aggregates.summarize_closures(selection, previous)
     return {
-        **describe_period(period),
-        "identifiedCount": aggregates.count_identified(selection, period),
-        "closureCount": closures.closure_count,
-        "medianCloseMinutes": closures.median_minutes,
-        "slaCompliancePercent": aggregates.compute_sla_compliance(selection, period).percent,
-        "ackCompliancePercent": aggregates.compute_ack_compliance(selection, period).percent,
+        "previous": {
+            **describe_period(previous),
+            "identifiedCount": aggregates.count_identified(selection, previous),
+            "closureCount": closures.closure_count,
+            "medianCloseMinutes": closures.median_minutes,
+            "slaCompliancePercent": aggregates.compute_sla_compliance(selection, previous).percent,
+            "ackCompliancePercent": aggregates.compute_ack_compliance(selection, previous).percent,
+        }
     }

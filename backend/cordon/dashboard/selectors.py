@@ -1,4 +1,5 @@
 from datetime import date, datetime
+from functools import partial
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -8,6 +9,7 @@ from rest_framework.exceptions import NotFound, ValidationError
 from cordon.accounts.models import User
 from cordon.dashboard import figures
 from cordon.dashboard.aggregates import Row
+from cordon.dashboard.concurrency import run_queries_concurrently
 from cordon.dashboard.list_filters import ListFilters, describe_period
 from cordon.dashboard.periods import Period
 from cordon.dashboard.selection import Selection
@@ -15,6 +17,15 @@ from cordon.locations.models import Plant
 
 DEFAULT_DAY_COUNT = 90
 MAX_DAY_COUNT = 1096
+# The slowest first, so that the last to start ends soonest.
+FIGURE_GROUPS = (
+    figures.get_weekly_figures,
+    figures.get_zone_figures,
+    figures.get_performance_figures,
+    figures.get_previous_figures,
+    figures.get_totals,
+    figures.get_open_figures,
+)
 
 
 def get_dashboard(
@@ -42,14 +53,12 @@ def get_dashboard(
 
     plant_filter = {"plant": plant_id} if plant_id else {"ownPlants": True}
     filters = ListFilters(plant_filter | ({"category": category} if category else {}))
+    groups = run_queries_concurrently(
+        [partial(get_figures, selection, period, filters) for get_figures in FIGURE_GROUPS]
+    )
     return {
         **describe_period(period),
-        **figures.get_totals(selection, period, filters),
-        **figures.get_open_figures(selection, period, filters),
-        **figures.get_weekly_figures(selection, period, filters),
-        **figures.get_zone_figures(selection, period, filters),
-        **figures.get_performance_figures(selection, period, filters),
-        "previous": figures.get_previous_figures(selection, period.get_previous()),
+        **{name: value for group in groups for name, value in group.items()},
     }
 
 

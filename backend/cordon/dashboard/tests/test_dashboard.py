@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 import time_machine
+from django.db import transaction
 
 from cordon.accounts.tests.factories import UserFactory
 from cordon.dashboard.serializers import DashboardSerializer
@@ -95,7 +96,7 @@ def test_list_endpoint_accepts_the_filter_of_a_count(client, zone):
     HazardFactory(zone=zone, status=Status.CLOSED)
     list_filter = client.get("/dashboard").json()["openFilter"]
 
-    assert client.get("/hazards", list_filter).json()["totalCount"] == 2
+    assert client.get("/hazards/count", list_filter).json()["totalCount"] == 2
 
 
 def test_reporter_gets_the_totals_of_their_plant(create_client, zone):
@@ -159,3 +160,16 @@ def test_query_count_does_not_grow_with_plants_or_time_zones(
 
     with django_assert_num_queries(15):
         client.get("/dashboard")
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_queries_return_the_same_figures_as_one_connection(client, zone):
+    HazardFactory(zone=zone, status=Status.CLOSED, recurring=True)
+    HazardFactory(zone=zone)
+    with transaction.atomic():
+        expected = client.get("/dashboard").json()
+
+    dashboard = client.get("/dashboard").json()
+
+    assert dashboard["identifiedCount"] == 2
+    assert dashboard == expected
