@@ -44,7 +44,7 @@ def build_defaults() -> dict[str, Any]:
     }
 
 
-app = Celery("cordon")
+app = Celery("cordon", task_cls="cordon.common.tasks:RedactingTask")
 # Other threads, such as the publisher's, resolve current_app to the default app.
 app.set_default()
 app.config_from_object("django.conf:settings", namespace="CELERY")
