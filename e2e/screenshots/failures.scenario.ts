@@ -57,7 +57,9 @@ test("a refused report and photos that fail to upload", async ({ site, openDevic
   await captureScreen(device, "new-report/refused");
 
   await page.unroute(`${API_URL}/sync/push`);
-  await page.route(`${API_URL}/photos`, (route) => route.fulfill({ status: 415, json: {} }));
+  await page.route(`${API_URL}/photos`, (route) =>
+    route.fulfill({ status: 422, json: { error: { code: "invalid_input", message: "Refused" } } }),
+  );
   const releaseUploads = await holdRequests(device, "/photos");
   await submitReport(device);
   await waitForText(device, "Uploading");
@@ -98,11 +100,12 @@ test("very long text, and a link that cannot be opened", async ({ site, openDevi
   await waitForText(device, "The server had a problem");
   await captureScreen(device, "hazard-detail/error");
   await restoreHazard();
-  await device.setOffline(true);
+  await device.page.route(`${API_URL}/hazards/*`, (route) => route.abort());
   await getButton(device, "Retry").click();
   await waitForText(device, "This hazard isn't on this phone");
   await captureScreen(device, "hazard-detail/offline");
-  await device.setOffline(false);
+  await device.page.unroute(`${API_URL}/hazards/*`);
+  await getButton(device, "Retry").click();
   await waitForText(device, "You can't open this hazard");
   await captureScreen(device, "hazard-detail/not-found");
 });
