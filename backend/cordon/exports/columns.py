@@ -5,7 +5,8 @@ from enum import Enum, auto
 from typing import TYPE_CHECKING
 
 from django.contrib.postgres.aggregates import StringAgg
-from django.db.models import DateTimeField, F, Func, OuterRef, Subquery, Value
+from django.db.models import DateTimeField, F, Func, OuterRef, Subquery, TextField, Value
+from django.db.models.functions import Cast
 from django.utils.translation import gettext_lazy as _
 
 from cordon.exports import labels
@@ -37,14 +38,14 @@ def _create_label_column(title: "StrOrPromise", field: str, value_labels: labels
 
 
 def _create_time_column(title: "StrOrPromise", field: str) -> Column:
-    """The value is a naive datetime in plant time, in whole seconds."""
+    """The value is plant time as "YYYY-MM-DD HH:MM:SS"."""
     local_time = Func(
         F("plant__time_zone"), F(field), function="timezone", output_field=DateTimeField()
     )
     whole_seconds = Func(
         Value("second"), local_time, function="date_trunc", output_field=DateTimeField()
     )
-    return Column(title, whole_seconds, CellType.TIME)
+    return Column(title, Cast(whole_seconds, TextField()), CellType.TIME)
 
 
 def _create_action_column(title: "StrOrPromise", field: str) -> Column:

@@ -1,16 +1,19 @@
 """Reads hazards as the rows of a list export, one batch at a time."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
+from datetime import datetime
 from typing import Any
 
-from django.db.models import QuerySet
+from django.db.models import Case, QuerySet, When
 from django.utils import timezone
 
 from cordon.accounts.models import User
 from cordon.exports.columns import COLUMNS, REPORTER_COLUMN, CellType
 from cordon.exports.labels import ANONYMOUS_LABEL
 from cordon.exports.sla_results import build_sla_results
+from cordon.hazards.conditions import NEWEST_FIRST
 from cordon.hazards.models import Hazard, format_ref_no
+from cordon.hazards.paging import build_older_condition
 from cordon.hazards.visibility import Scope
 
 BATCH_SIZE = 5000
@@ -20,12 +23,19 @@ Batch = list[Sequence[Any]]
 
 COLUMN_SOURCES = [column.source for column in COLUMNS]
 REPORTER_INDEX = COLUMNS.index(REPORTER_COLUMN)
-CONFIDENTIAL_INDEX = COLUMN_SOURCES.index("confidential")
-REF_NUMBER_INDEX = COLUMN_SOURCES.index("ref_number")
+# NULL unless the report is confidential: parsing a UUID for every row is slow.
+CONFIDENTIAL_ID_SOURCES = [
+    Case(When(confidential=True, then=field)) for field in ("reporter_id", "plant_id")
+]
 
 
 def get_column_indexes(*cell_types: CellType) -> list[int]:
     return [index for index, column in enumerate(COLUMNS) if column.cell_type in cell_types]
+
+
+def _find_last_key_of_batch(hazards: QuerySet[Hazard]) -> tuple[datetime, int] | None:
+    """Return None if `hazards` has fewer than BATCH_SIZE rows."""
+    return hazards.values_list("reported_at", "ref_number")[BATCH_SIZE - 1 :].first()
 
 
 class HazardTable:
@@ -33,7 +43,8 @@ class HazardTable:
 
     def __init__(self, hazards: QuerySet[Hazard], viewer: User) -> None:
         self.titles = [str(column.title) for column in COLUMNS]
-        self._hazards = hazards.annotate(**build_sla_results(timezone.now()))
+        self._hazards = hazards
+        self._sla_results = build_sla_results(timezone.now())
         self._scope = Scope(viewer)
         self._anonymous_label = str(ANONYMOUS_LABEL)
         self._labels_by_index = [
@@ -44,34 +55,35 @@ class HazardTable:
 
     def read_batches(self) -> Iterator[Batch]:
         """Yield hazards, newest first. Keyset pages hold no cursor open for a slow download."""
-        records = self._hazards.order_by("-reported_at", "-ref_number").values_list(
-            *COLUMN_SOURCES, "reporter_id", "plant_id"
-        )
-        remaining_records = records
-        while page := list(remaining_records[:BATCH_SIZE]):
-            yield self._format_records(page)
-            if len(page) < BATCH_SIZE:
-                return
-            ref_number = page[-1][REF_NUMBER_INDEX]
-            # Not a column of the batch: Django parses aware datetimes in Python, which is slow.
-            reported_at = Hazard.objects.only("reported_at").get(ref_number=ref_number).reported_at
-            remaining_records = records.filter(reported_at__lte=reported_at).exclude(
-                reported_at=reported_at, ref_number__gte=ref_number
-            )
+        hazards = remaining_hazards = self._hazards.order_by(*NEWEST_FIRST)
+        # Finding a batch's end first keeps PostgreSQL from joining rows that a LIMIT would drop.
+        while last_key := _find_last_key_of_batch(remaining_hazards):
+            is_older = build_older_condition(*last_key)
+            batch_hazards = remaining_hazards.filter(~is_older, reported_at__gte=last_key[0])
+            yield from self._read_batch(batch_hazards)
+            remaining_hazards = hazards.filter(is_older)
+        yield from self._read_batch(remaining_hazards)
 
-    def _format_records(self, records: list[tuple[Any, ...]]) -> Batch:
+    def _read_batch(self, hazards: QuerySet[Hazard]) -> Iterator[Batch]:
+        records = hazards.annotate(**self._sla_results).values_list(
+            *COLUMN_SOURCES, *CONFIDENTIAL_ID_SOURCES
+        )
+        if records:
+            yield self._format_records(records)
+
+    def _format_records(self, records: Iterable[tuple[Any, ...]]) -> Batch:
         *columns, reporter_ids, plant_ids = zip(*records, strict=True)
         batch: Batch = [*columns]
-        reporters = zip(
-            batch[REPORTER_INDEX], reporter_ids, plant_ids, batch[CONFIDENTIAL_INDEX], strict=True
-        )
         batch[REPORTER_INDEX] = [
             name
-            if self._scope.can_see_reporter(
-                plant_id=plant_id, reporter_id=reporter_id, confidential=confidential
+            if reporter_id is None
+            or self._scope.can_see_reporter(
+                plant_id=plant_id, reporter_id=reporter_id, confidential=True
             )
             else self._anonymous_label
-            for name, reporter_id, plant_id, confidential in reporters
+            for name, reporter_id, plant_id in zip(
+                batch[REPORTER_INDEX], reporter_ids, plant_ids, strict=True
+            )
         ]
         for index, value_labels in self._labels_by_index:
             batch[index] = list(map(value_labels.get, batch[index]))

@@ -1,11 +1,13 @@
 from collections.abc import Iterator
+from datetime import datetime
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from typing import Any
 
 from xlsxwriter import Workbook
 
 from cordon.exports.columns import COLUMNS, CellType
-from cordon.exports.table import HazardTable
+from cordon.exports.table import HazardTable, get_column_indexes
 
 CHUNK_SIZE = 256 * 1024
 COLUMN_WIDTHS = {
@@ -37,6 +39,13 @@ def generate_xlsx(table: HazardTable, *, sheet_name: str) -> Iterator[bytes]:
                 yield chunk
 
 
+def _read_rows(table: HazardTable) -> Iterator[tuple[Any, ...]]:
+    for batch in table.read_batches():
+        for index in get_column_indexes(CellType.TIME):
+            batch[index] = [text and datetime.fromisoformat(text) for text in batch[index]]
+        yield from zip(*batch, strict=True)
+
+
 def _write_sheet(workbook: Workbook, table: HazardTable, sheet_name: str) -> None:
     sheet = workbook.add_worksheet(sheet_name)
     text_format = workbook.add_format({"valign": "top", "align": "left", "text_wrap": True})
@@ -60,9 +69,8 @@ def _write_sheet(workbook: Workbook, table: HazardTable, sheet_name: str) -> Non
     sheet.set_row(0, HEADER_HEIGHT)
     sheet.write_row(0, 0, table.titles, workbook.add_format(HEADER_FORMAT))
 
-    rows = (row for batch in table.read_batches() for row in zip(*batch, strict=True))
     row_index = 0
-    for row_index, row in enumerate(rows, start=1):
+    for row_index, row in enumerate(_read_rows(table), start=1):
         for column_index, value in enumerate(row):
             if value is not None:
                 write_cell, cell_format = column_writers[column_index]
