@@ -3,6 +3,7 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
 import type { DeviceToken, PushPermission, PushService } from "../push";
+import { subscribeToTaps } from "./push-taps";
 
 const URGENT_VIBRATION_PATTERN_MS = [0, 500, 200, 500, 200, 500];
 const PERMISSION_REQUESTED_KEY = "cordon.push-permission-requested";
@@ -38,8 +39,6 @@ export function createPushService(): PushService {
     }),
   });
 
-  let lastTapId: string | undefined;
-
   return {
     async configureChannels(channels) {
       if (Platform.OS !== "android") {
@@ -65,25 +64,7 @@ export function createPushService(): PushService {
       return () => subscription.remove();
     },
 
-    subscribeToTaps(listener) {
-      // The launch tap can arrive both as the last response and as an event.
-      function handleResponse(response: Notifications.NotificationResponse | null): void {
-        if (response === null) {
-          return;
-        }
-        const { request, date } = response.notification;
-        const tapId = `${request.identifier}:${date}`;
-        Notifications.clearLastNotificationResponse();
-        if (tapId !== lastTapId) {
-          lastTapId = tapId;
-          listener(request.content.data ?? {});
-        }
-      }
-
-      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-      handleResponse(Notifications.getLastNotificationResponse());
-      return () => subscription.remove();
-    },
+    subscribeToTaps,
 
     async setBadgeCount(count) {
       // Android derives the badge from the tray, and a count of 0 would remove unread alerts.
