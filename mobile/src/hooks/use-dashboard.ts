@@ -4,13 +4,13 @@ import { useCallback } from "react";
 import { queryKeys } from "@/hooks/query-keys";
 import { useApi } from "@/hooks/use-api";
 import { useCachedQuery } from "@/hooks/use-cached-query";
-import { useSyncStatus } from "@/hooks/use-sync-status";
+import { useIsOnline } from "@/hooks/use-is-online";
 import { unwrapResponse } from "@/lib/api/client";
 import type { DashboardFilter } from "@/lib/dashboard/types";
 
 export function useDashboard({ range, plant, category }: DashboardFilter) {
   const api = useApi();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const query = { ...range, plant, category };
   const result = useCachedQuery({
     queryKey: queryKeys.dashboard(query),

@@ -5,8 +5,8 @@ import { mergeSearchResults } from "@/lib/resolving/search-results";
 
 import { useDebouncedValue } from "./use-debounced-value";
 import { useHazardList } from "./use-hazard-list";
+import { useIsOnline } from "./use-is-online";
 import { useRemoteHazards } from "./use-remote-hazards";
-import { useSyncStatus } from "./use-sync-status";
 
 const PAGE_SIZE = 100;
 const REMOTE_SEARCH_DELAY_MS = 300;
@@ -19,8 +19,9 @@ export function useHazardSearch(
   filter: HazardListFilter,
   { includeHistory }: { includeHistory: boolean },
 ) {
-  const { isOnline } = useSyncStatus();
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const isOnline = useIsOnline();
+  const [paging, setPaging] = useState({ filter, limit: PAGE_SIZE });
+  const limit = paging.filter === filter ? paging.limit : PAGE_SIZE;
   const localQuery = useHazardList({ ...filter, limit });
 
   const isFilterSettled = useDebouncedValue(filter, REMOTE_SEARCH_DELAY_MS) === filter;
@@ -42,13 +43,15 @@ export function useHazardSearch(
   const isHistoryUnavailable = includeHistory && (!isOnline || remoteQuery.isError);
 
   function loadMore(): void {
-    if (hasMoreLocalHazards) setLimit(limit + PAGE_SIZE);
+    if (hasMoreLocalHazards) setPaging({ filter, limit: limit + PAGE_SIZE });
     if (remotePages && remoteQuery.hasNextPage && !remoteQuery.isFetching)
       void remoteQuery.fetchNextPage();
   }
 
   return {
     hazards,
+    /** Whether `hazards` still holds the previous result, while SQLite reads the new one. */
+    isPreviousResult: localQuery.isPlaceholderData,
     error: localQuery.error,
     refetch: localQuery.refetch,
     hasMoreLocalHazards,

@@ -9,8 +9,8 @@ import { addReadMark, applyReadMarks, countUnread } from "@/lib/notifications/re
 import { queryKeys } from "./query-keys";
 import { useApi } from "./use-api";
 import { useCachedQuery } from "./use-cached-query";
+import { useIsOnline } from "./use-is-online";
 import { useReadMarkActions, useReadMarks } from "./use-read-marks";
-import { useSyncStatus } from "./use-sync-status";
 
 function useFetchPage() {
   const api = useApi();
@@ -96,7 +96,7 @@ function useAllPages() {
 }
 
 export function useNotificationFeed() {
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const firstPage = useFirstPage();
   const { pages, hasError, loadMore } = useAllPages();
   const marks = useReadMarks();

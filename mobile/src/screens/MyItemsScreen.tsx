@@ -77,7 +77,6 @@ export function MyItemsScreen() {
         <PullProgress />
       </View>
       <TabHazardList
-        key={tab}
         tab={tab}
         filter={filter}
         isFiltered={search !== undefined || filterCount > 0}

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList, type ListRenderItem } from "@shopify/flash-list";
-import { useCallback, type ReactElement } from "react";
+import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import { useCallback, useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -13,6 +13,8 @@ import { HazardRow } from "./HazardRow";
 
 interface HazardListViewProps {
   entries: readonly ListEntry[];
+  /** The list scrolls to its top when this value changes. */
+  scrollResetKey?: unknown;
   showAssignee: boolean;
   /** False while more rows can be loaded, which would make the counts too low. */
   showSectionCounts?: boolean;
@@ -25,9 +27,12 @@ interface HazardListViewProps {
 
 // FlashList's default would keep the first visible row still, and hide a new hazard above it.
 const SCROLL_ANCHORING = { disabled: true };
+/** FlashList's default on a phone. In the browser preview it would be twice as far. */
+const DRAW_DISTANCE = 250;
 
 export function HazardListView({
   entries,
+  scrollResetKey,
   showAssignee,
   showSectionCounts = true,
   header,
@@ -39,6 +44,11 @@ export function HazardListView({
   const { t } = useTranslation("hazards");
   const navigation = useNavigation();
   const refreshProps = usePullToRefresh(onRefresh);
+  const listRef = useRef<FlashListRef<ListEntry>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
 
   const openHazard = useCallback(
     (hazardId: string) => navigation.navigate("HazardDetail", { hazardId }),
@@ -69,7 +79,9 @@ export function HazardListView({
 
   return (
     <FlashList
+      ref={listRef}
       data={entries}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderEntry}
       keyExtractor={(entry) => entry.id}
       getItemType={(entry) => entry.type}

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import SearchX from "lucide-react-native/icons/search-x";
-import { useMemo, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { HazardListSkeleton } from "@/components/hazards/HazardListSkeleton";
@@ -33,12 +33,17 @@ export function TabHazardList({ tab, filter, isFiltered, onClearFilter }: TabHaz
     includeHistory: isFiltered && hasServerHistory(tab),
   });
 
+  // The list stays mounted across tabs, to recycle its rows. Until the new rows arrive, the
+  // previous ones keep their own tab's headings.
+  const [shownTab, setShownTab] = useState(tab);
+  if (shownTab !== tab && !search.isPreviousResult) setShownTab(tab);
+
   const groupingTime = useClockSelector((now) =>
-    tab === "tasks" ? getGroupingTime(hazards ?? [], now) : 0,
+    shownTab === "tasks" ? getGroupingTime(hazards ?? [], now) : 0,
   );
   const entries = useMemo(
-    () => buildListEntries(tab, hazards ?? [], groupingTime),
-    [tab, hazards, groupingTime],
+    () => buildListEntries(shownTab, hazards ?? [], groupingTime),
+    [shownTab, hazards, groupingTime],
   );
 
   function renderEmptyState(): ReactElement {
@@ -47,7 +52,7 @@ export function TabHazardList({ tab, filter, isFiltered, onClearFilter }: TabHaz
         <ErrorState message={getErrorMessage(search.error)} onRetry={() => void search.refetch()} />
       );
     if (!hazards || search.isSearchingHistory) return <HazardListSkeleton />;
-    if (!isFiltered) return <EmptyTabMessage tab={tab} />;
+    if (!isFiltered) return <EmptyTabMessage tab={shownTab} />;
     return (
       <EmptyListMessage
         icon={SearchX}
@@ -82,7 +87,8 @@ export function TabHazardList({ tab, filter, isFiltered, onClearFilter }: TabHaz
   return (
     <HazardListView
       entries={entries}
-      showAssignee={tab === "escalations" || tab === "all"}
+      scrollResetKey={filter}
+      showAssignee={shownTab === "escalations" || shownTab === "all"}
       showSectionCounts={!search.hasMoreLocalHazards}
       emptyState={renderEmptyState()}
       footer={renderFooter()}

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
 import { HazardRow } from "@/components/hazards/HazardRow";
@@ -18,6 +19,10 @@ export function RecentReports() {
   const { isOnline, lastError, lastSyncedAt } = useSyncStatus();
   // The extra row tells whether there are more.
   const { data: hazards, error, refetch } = useHazardList({ list: "mine", limit: ROW_COUNT + 1 });
+  const openHazard = useCallback(
+    (hazardId: string) => navigation.navigate("HazardDetail", { hazardId }),
+    [navigation],
+  );
 
   if (error) return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
   if (!hazards) return <HazardRowSkeleton />;
@@ -31,11 +36,7 @@ export function RecentReports() {
     <>
       <SectionLabel label={t("home.recentReports")} />
       {hazards.slice(0, ROW_COUNT).map((hazard) => (
-        <HazardRow
-          key={hazard.id}
-          hazard={hazard}
-          onPress={(hazardId) => navigation.navigate("HazardDetail", { hazardId })}
-        />
+        <HazardRow key={hazard.id} hazard={hazard} onPress={openHazard} />
       ))}
       {hazards.length > ROW_COUNT ? (
         <LabeledButton

@@ -1,11 +1,6 @@
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, type DimensionValue, type StyleProp, type ViewStyle } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from "react-native-reanimated";
+import Animated, { useReducedMotion, type CSSAnimationProperties } from "react-native-reanimated";
 
 import { colors, radii } from "@/theme";
 
@@ -16,19 +11,22 @@ interface SkeletonBlockProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Reanimated skips the pulse when the device asks for reduced motion. */
+// A CSS animation needs no worklet per block and no JavaScript per frame.
+const PULSE: CSSAnimationProperties = {
+  animationName: { from: { opacity: 1 }, to: { opacity: 0.5 } },
+  animationDuration: 800,
+  animationDirection: "alternate",
+  animationIterationCount: "infinite",
+  animationTimingFunction: "ease-in-out",
+};
+
 export function SkeletonBlock({
   height,
   width,
   radius = radii.input,
   style,
 }: SkeletonBlockProps): ReactElement {
-  const opacity = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true));
-  }, [opacity]);
+  const pulseStyle = useReducedMotion() ? null : PULSE;
 
   return (
     <Animated.View
