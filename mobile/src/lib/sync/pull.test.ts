@@ -167,3 +167,13 @@ test("hazards finished more than 90 days ago are pruned", async () => {
 
   expect(await listIds(phone)).toEqual([recentHazard.id]);
 });
+
+test("a page that cannot be stored also keeps out the page that was downloaded after it", async () => {
+  const phone = await createSignedInPhone();
+  const brokenPage = { hazards: [buildHazard({ zoneId: null })], cursor: "page-1", hasMore: true };
+  servePages(phone.api, brokenPage, { hazards: [buildHazard()], cursor: "page-2" });
+
+  await phone.sync();
+
+  expect(await listIds(phone)).toEqual([]);
+});

@@ -45,24 +45,29 @@ async function storePage(
 export async function pullHazards(context: SyncContext): Promise<PullOutcome> {
   const { database, syncStore } = context;
   const outcome: PullOutcome = { hasChanges: false, wasReset: false };
-  let receivedCount = 0;
+
+  async function applyPage(page: PullResponse): Promise<void> {
+    outcome.wasReset ||= page.resetRequired;
+    if (await database.write((executor) => storePage(context, executor, page))) {
+      outcome.hasChanges = true;
+      context.notifyChange("records");
+    }
+  }
+
   try {
-    for (;;) {
-      const cursor = await database.read((executor) => readMetadata(executor, "cursor"));
-      const page = await fetchPage(context, cursor);
-      outcome.wasReset ||= page.resetRequired;
-      if (await database.write((executor) => storePage(context, executor, page))) {
-        outcome.hasChanges = true;
-        context.notifyChange("records");
-      }
-      if (!page.hasMore) {
-        outcome.hasChanges = (await finishFullPull(context)) || outcome.hasChanges;
-        return outcome;
-      }
+    const cursor = await database.read((executor) => readMetadata(executor, "cursor"));
+    let page = await fetchPage(context, cursor);
+    let receivedCount = 0;
+    while (page.hasMore) {
       receivedCount += page.hazards.length;
       const totalCount = receivedCount + page.remainingCount;
       syncStore.setState({ pullProgress: { receivedCount, totalCount } });
+      // The next page downloads while this one is stored.
+      [page] = await Promise.all([fetchPage(context, page.cursor), applyPage(page)]);
     }
+    await applyPage(page);
+    outcome.hasChanges = (await finishFullPull(context)) || outcome.hasChanges;
+    return outcome;
   } finally {
     syncStore.setState({ pullProgress: null });
   }
