@@ -1,7 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, type DefaultValues, type FieldValues, type Path } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 
+import { showToast } from "@/components/ui";
 import { ApiError } from "@/lib/api/errors";
 
 import { getErrorCode } from "./use-admin-error-message";
@@ -13,22 +15,34 @@ const FORMAT_CODES_BY_FIELD: Record<string, string> = {
   emergencyPhone: "phone_format",
 };
 
-interface AdminFormOptions<Input extends FieldValues, Output> {
+interface AdminFormOptions<Input extends FieldValues, Output, Saved> {
   schema: z.ZodType<Output, Input>;
   defaultValues: NoInfer<DefaultValues<Input>>;
-  save: (values: Output) => Promise<void>;
+  save: (values: Output) => Promise<Saved>;
+  onClose: () => void;
+  onSaved?: (saved: Saved) => void;
 }
 
-/** A form that shows the server's refusal beside the field that caused it. */
-export function useAdminForm<Input extends FieldValues, Output>({
+/** A sheet's form. It closes once saved, and shows a refusal beside the field that caused it. */
+export function useAdminForm<Input extends FieldValues, Output, Saved>({
   schema,
   defaultValues,
   save,
-}: AdminFormOptions<Input, Output>) {
+  onClose,
+  onSaved,
+}: AdminFormOptions<Input, Output, Saved>) {
+  const { t } = useTranslation("admin");
   const { control, formState, handleSubmit, setError } = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues,
   });
+
+  async function saveAndClose(values: Output): Promise<void> {
+    const saved = await save(values);
+    showToast(t("saved"));
+    onClose();
+    onSaved?.(saved);
+  }
 
   function showRefusal(error: unknown): void {
     const code = getErrorCode(error);
@@ -49,7 +63,8 @@ export function useAdminForm<Input extends FieldValues, Output>({
       hasUnsavedChanges: formState.isDirty,
       isSaving: formState.isSubmitting,
       error: formState.errors.root?.message,
-      onSave: () => void handleSubmit((values) => save(values).catch(showRefusal))(),
+      onSave: () => void handleSubmit((values) => saveAndClose(values).catch(showRefusal))(),
+      onClose,
     },
   };
 }

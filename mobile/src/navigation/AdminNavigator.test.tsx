@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { ImportResult } from "@/lib/admin/types";
 import {
@@ -61,6 +61,26 @@ describe("zone", () => {
     await fillField("Name", "Ramp");
     await pressControl("button", "Save");
   }
+
+  test("a user added while choosing in-charges is an assignee at the zone's plant", async () => {
+    const { api } = await renderZone({
+      "GET /admin/plants": () => [],
+      "GET /admin/users": () => buildPage([]),
+      "POST /admin/users": () => buildAdminUser(),
+    });
+    await pressControl("button", "Choose in-charges");
+    await pressControl("button", "Add user");
+    await fillField("Name", "Luis Ortega");
+    await fillField("Email", "luis@example.test");
+
+    fireEvent.press(screen.getAllByRole("button", { name: "Save" }).at(-1)!);
+
+    await waitFor(() =>
+      expect(listAdminWrites(api)).toMatchObject([
+        { roles: ["reporter", "assignee"], plantIds: [ZONE.plantId] },
+      ]),
+    );
+  });
 
   test("a refused name stays in the form with the reason", async () => {
     await renderZone({

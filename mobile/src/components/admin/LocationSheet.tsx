@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { showToast, SwitchRow } from "@/components/ui";
+import { SwitchRow } from "@/components/ui";
 import { useAdminForm } from "@/hooks/use-admin-form";
 import { useSaveLocation } from "@/hooks/use-admin-mutations";
 import { locationSchema, MAX_NAME_LENGTH } from "@/lib/admin/schemas";
@@ -32,11 +32,8 @@ export function LocationSheet({
   const { control, sheetProps } = useAdminForm({
     schema: locationSchema,
     defaultValues: { name: location?.name ?? "", active: location?.active ?? true },
-    save: async (values) => {
-      await saveLocation.mutateAsync(values);
-      showToast(t("saved"));
-      onClose();
-    },
+    save: (values) => saveLocation.mutateAsync(values),
+    onClose,
   });
   const active = useController({ control, name: "active" }).field;
 
@@ -44,7 +41,6 @@ export function LocationSheet({
     <FormSheet
       title={t(`${kind}.${location ? "edit" : "add"}`)}
       subtitle={parent.name}
-      onClose={onClose}
       {...sheetProps}
     >
       <ControlledField

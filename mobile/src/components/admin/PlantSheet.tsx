@@ -9,7 +9,6 @@ import {
   FieldFrame,
   ListRow,
   SelectableChip,
-  showToast,
   SurfaceCard,
   SwitchRow,
 } from "@/components/ui";
@@ -29,7 +28,7 @@ interface PlantSheetProps {
   /** Absent for a new plant. */
   plant?: AdminPlant;
   onClose: () => void;
-  onSaved?: (plantId: string) => void;
+  onSaved?: (plant: { id: string }) => void;
   onDeleted?: () => void;
 }
 
@@ -47,12 +46,9 @@ export function PlantSheet({ plant, onClose, onSaved, onDeleted }: PlantSheetPro
       emergencyPhone: plant?.emergencyPhone ?? "",
       active: plant?.active ?? true,
     },
-    save: async (values) => {
-      const { id } = await savePlant.mutateAsync(values);
-      showToast(t("saved"));
-      onClose();
-      onSaved?.(id);
-    },
+    save: (values) => savePlant.mutateAsync(values),
+    onClose,
+    onSaved,
   });
   const type = useController({ control, name: "type" }).field;
   const active = useController({ control, name: "active" }).field;
@@ -63,7 +59,7 @@ export function PlantSheet({ plant, onClose, onSaved, onDeleted }: PlantSheetPro
 
   return (
     <>
-      <FormSheet title={t(plant ? "plant.edit" : "plant.add")} onClose={onClose} {...sheetProps}>
+      <FormSheet title={t(plant ? "plant.edit" : "plant.add")} {...sheetProps}>
         <ControlledField
           control={control}
           name="name"

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { showToast } from "@/components/ui";
 import { useAdminForm } from "@/hooks/use-admin-form";
 import { useSaveSlaSetting } from "@/hooks/use-admin-mutations";
 import { slaSettingSchema } from "@/lib/admin/schemas";
@@ -28,20 +27,12 @@ export function SlaSheet({
       closeHours: String(setting.closeHours),
       warnPercent: String(setting.warnPercent),
     },
-    save: async (values) => {
-      await saveSetting.mutateAsync(values);
-      showToast(t("saved"));
-      onClose();
-    },
+    save: (values) => saveSetting.mutateAsync(values),
+    onClose,
   });
 
   return (
-    <FormSheet
-      title={t(`sla.risk.${setting.risk}`)}
-      subtitle={t("sla.scope")}
-      onClose={onClose}
-      {...sheetProps}
-    >
+    <FormSheet title={t(`sla.risk.${setting.risk}`)} subtitle={t("sla.scope")} {...sheetProps}>
       {FIELD_NAMES.map((name) => (
         <ControlledField
           key={name}

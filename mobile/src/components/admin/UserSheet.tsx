@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { ChipRow, FieldFrame, OptionRow, SelectableChip, showToast } from "@/components/ui";
+import { ChipRow, FieldFrame, OptionRow, SelectableChip } from "@/components/ui";
 import { useAdminErrorMessage } from "@/hooks/use-admin-error-message";
 import { useAdminForm } from "@/hooks/use-admin-form";
 import { useSaveUser } from "@/hooks/use-admin-mutations";
@@ -10,6 +10,7 @@ import { useAdminPlants } from "@/hooks/use-admin-queries";
 import { MAX_NAME_LENGTH, ROLES, userSchema } from "@/lib/admin/schemas";
 import { getRetainedZoneIds, toggleItem, toggleRole } from "@/lib/admin/selection";
 import type { AdminUser } from "@/lib/admin/types";
+import type { Role } from "@/lib/api/types";
 
 import { ControlledField } from "./ControlledField";
 import { FormSheet } from "./FormSheet";
@@ -17,17 +18,13 @@ import { FormSheet } from "./FormSheet";
 interface UserSheetProps {
   /** Absent for a new user. */
   user?: AdminUser;
-  defaultPlantId?: string;
+  /** Preselected for a new user, beside the Reporter role. */
+  defaults?: { role?: Role; plantIds?: string[] };
   onClose: () => void;
   onSaved?: (user: AdminUser) => void;
 }
 
-export function UserSheet({
-  user,
-  defaultPlantId,
-  onClose,
-  onSaved,
-}: UserSheetProps): ReactElement {
+export function UserSheet({ user, defaults = {}, onClose, onSaved }: UserSheetProps): ReactElement {
   const { t } = useTranslation(["admin", "common"]);
   const getErrorMessage = useAdminErrorMessage();
   const plantsQuery = useAdminPlants();
@@ -38,16 +35,13 @@ export function UserSheet({
       name: user?.name ?? "",
       email: user?.email ?? "",
       phone: user?.phone ?? "",
-      roles: user?.roles ?? ["reporter"],
-      plantIds: user?.plantIds ?? (defaultPlantId ? [defaultPlantId] : []),
+      roles: user?.roles ?? (defaults.role ? ["reporter", defaults.role] : ["reporter"]),
+      plantIds: user?.plantIds ?? defaults.plantIds ?? [],
     },
-    save: async (values) => {
-      const zoneIds = getRetainedZoneIds(user?.zones ?? [], values);
-      const savedUser = await saveUser.mutateAsync({ ...values, zoneIds });
-      showToast(t("saved"));
-      onClose();
-      onSaved?.(savedUser);
-    },
+    save: (values) =>
+      saveUser.mutateAsync({ ...values, zoneIds: getRetainedZoneIds(user?.zones ?? [], values) }),
+    onClose,
+    onSaved,
   });
   const { field: roles, fieldState: rolesState } = useController({ control, name: "roles" });
   const plantIds = useController({ control, name: "plantIds" }).field;
@@ -58,7 +52,6 @@ export function UserSheet({
   return (
     <FormSheet
       title={t(user ? "user.edit" : "user.add")}
-      onClose={onClose}
       {...sheetProps}
       // The roles can be scrolled out of view, so their error appears beside the Save button.
       error={sheetProps.error ?? rolesState.error?.message}

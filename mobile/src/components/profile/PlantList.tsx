@@ -1,22 +1,12 @@
-import type { LucideIcon } from "lucide-react-native";
-import Building from "lucide-react-native/icons/building";
-import CookingPot from "lucide-react-native/icons/cooking-pot";
-import Factory from "lucide-react-native/icons/factory";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
-import Tractor from "lucide-react-native/icons/tractor";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { GroupedList, ListRow } from "@/components/ui";
 import { useReference } from "@/hooks/use-reference";
-import type { CurrentUser, Plant } from "@/lib/api/types";
+import type { CurrentUser } from "@/lib/api/types";
 
-const PLANT_ICONS: Record<Plant["type"], LucideIcon> = {
-  plant: Factory,
-  farm: Tractor,
-  processing: CookingPot,
-  office: Building,
-};
+import { PLANT_ICONS } from "./plant-icons";
 
 export function PlantList({ user }: { user: CurrentUser }): ReactElement | null {
   const { t } = useTranslation(["profile", "common"]);
@@ -53,7 +43,7 @@ export function PlantList({ user }: { user: CurrentUser }): ReactElement | null 
           icon={MapPinOff}
           iconVariant="warning"
           title={t("work.noPlant")}
-          subtitle={t("work.noPlantHint")}
+          subtitle={t(user.roles.includes("admin") ? "work.noPlantAdminHint" : "work.noPlantHint")}
         />
       ) : null}
     </GroupedList>

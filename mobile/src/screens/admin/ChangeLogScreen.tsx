@@ -1,14 +1,13 @@
 import ScrollText from "lucide-react-native/icons/scroll-text";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { ChangeCard } from "@/components/admin/ChangeCard";
-import { SEARCH_DELAY_MS } from "@/components/admin/OptionSearch";
 import { PagedList } from "@/components/admin/PagedList";
 import { EmptyListMessage, ScreenHeader, ScreenLayout, SearchField } from "@/components/ui";
 import { useAuditEntries } from "@/hooks/use-admin-queries";
-import { useDebouncedValue } from "@/hooks/use-debounced-value";
+import { useSearchText } from "@/hooks/use-search-text";
 import { useFormat } from "@/hooks/use-format";
 import type { AuditEntry } from "@/lib/admin/types";
 import type { AdminScreenProps } from "@/navigation/admin-routes";
@@ -20,8 +19,7 @@ export function ChangeLogScreen({
 }: AdminScreenProps<"ChangeLog">): ReactElement {
   const { t } = useTranslation("admin");
   const { formatDateTime } = useFormat();
-  const [searchText, setSearchText] = useState("");
-  const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const { search, fieldProps } = useSearchText();
   const query = useAuditEntries({ search, importId: route.params?.importId });
 
   function renderEntry(entry: AuditEntry): ReactElement {
@@ -42,12 +40,7 @@ export function ChangeLogScreen({
       scrollable={false}
       header={<ScreenHeader title={route.params?.fileName ?? t("log.title")} />}
     >
-      <SearchField
-        value={searchText}
-        onChangeText={setSearchText}
-        placeholder={t("log.search")}
-        style={styles.search}
-      />
+      <SearchField {...fieldProps} placeholder={t("log.search")} style={styles.search} />
       <PagedList
         query={query}
         renderItem={renderEntry}

@@ -1,61 +1,33 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import Download from "lucide-react-native/icons/download";
 import FileUp from "lucide-react-native/icons/file-up";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ErrorBanner } from "@/components/admin/ErrorBanner";
+import { ImportInstructions } from "@/components/admin/ImportInstructions";
 import { ImportPreview } from "@/components/admin/ImportPreview";
 import {
   ButtonRow,
   EmptyListMessage,
-  GroupedList,
   InlineBanner,
   LabeledButton,
-  ListRow,
   ScreenHeader,
   ScreenLayout,
   SegmentedTabs,
   SkeletonList,
 } from "@/components/ui";
-import { useImport, useShareTemplate } from "@/hooks/use-admin-files";
-import { useSyncStatus } from "@/hooks/use-sync-status";
+import { useImport } from "@/hooks/use-admin-files";
+import { useIsOnline } from "@/hooks/use-is-online";
 import type { ImportKind } from "@/lib/admin/types";
 import type { AdminScreenProps } from "@/navigation/admin-routes";
 
 const IMPORT_KINDS: ImportKind[] = ["locations", "users"];
 
-function ImportInstructions({ kind }: { kind: ImportKind }): ReactElement {
-  const { t } = useTranslation("admin");
-  const template = useShareTemplate(kind);
-  return (
-    <>
-      <EmptyListMessage
-        icon={FileUp}
-        title={t(`import.${kind}Title`)}
-        message={t(`import.${kind}Hint`)}
-      />
-      <ErrorBanner error={template.error} />
-      <GroupedList title={t("import.templates")} footer={t("import.limits")}>
-        {(["xlsx", "csv"] as const).map((extension) => (
-          <ListRow
-            key={extension}
-            icon={Download}
-            title={t(`import.${extension}Template`)}
-            disabled={template.isPending}
-            onPress={() => template.mutate(extension)}
-          />
-        ))}
-      </GroupedList>
-    </>
-  );
-}
-
 export function ImportScreen({ navigation, route }: AdminScreenProps<"Import">): ReactElement {
   const { kind } = route.params;
   const { t } = useTranslation(["admin", "common"]);
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const { preview, apply } = useImport(kind);
 
   function selectKind(nextKind: ImportKind): void {

@@ -1,24 +1,22 @@
-import Building from "lucide-react-native/icons/building";
 import Factory from "lucide-react-native/icons/factory";
+import FileUp from "lucide-react-native/icons/file-up";
 import Plus from "lucide-react-native/icons/plus";
-import Tractor from "lucide-react-native/icons/tractor";
-import Wheat from "lucide-react-native/icons/wheat";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AdminScreen } from "@/components/admin/AdminScreen";
 import { InactiveLabel } from "@/components/admin/InactiveLabel";
 import { PlantSheet } from "@/components/admin/PlantSheet";
-import { ButtonRow, EmptyListMessage, GroupedList, LabeledButton, ListRow } from "@/components/ui";
+import { PLANT_ICONS } from "@/components/profile/plant-icons";
+import { EmptyListMessage, GroupedList, IconButton, LabeledButton, ListRow } from "@/components/ui";
 import { useAdminPlants } from "@/hooks/use-admin-queries";
 import type { AdminScreenProps } from "@/navigation/admin-routes";
-
-const PLANT_ICONS = { plant: Factory, processing: Wheat, farm: Tractor, office: Building };
 
 export function LocationsScreen({ navigation }: AdminScreenProps<"Locations">): ReactElement {
   const { t } = useTranslation(["admin", "common"]);
   const query = useAdminPlants();
   const [isAdding, setIsAdding] = useState(false);
+  const openImport = () => navigation.navigate("Import", { kind: "locations" });
   const openPlant = (plantId: string) => navigation.navigate("Plant", { plantId });
 
   return (
@@ -26,15 +24,9 @@ export function LocationsScreen({ navigation }: AdminScreenProps<"Locations">): 
       <AdminScreen
         title={t("locations.title")}
         query={query}
+        headerButton={<IconButton icon={FileUp} label={t("import.title")} onPress={openImport} />}
         footer={
-          <ButtonRow>
-            <LabeledButton
-              variant="secondary"
-              label={t("import.title")}
-              onPress={() => navigation.navigate("Import", { kind: "locations" })}
-            />
-            <LabeledButton icon={Plus} label={t("plant.add")} onPress={() => setIsAdding(true)} />
-          </ButtonRow>
+          <LabeledButton icon={Plus} label={t("plant.add")} onPress={() => setIsAdding(true)} />
         }
       >
         {(plants) =>
@@ -43,6 +35,7 @@ export function LocationsScreen({ navigation }: AdminScreenProps<"Locations">): 
               icon={Factory}
               title={t("findings.no_plants.title")}
               message={t("findings.no_plants.hint")}
+              action={{ label: t("locations.import"), onPress: openImport }}
             />
           ) : (
             <GroupedList title={t("fields.plants")}>
@@ -61,7 +54,9 @@ export function LocationsScreen({ navigation }: AdminScreenProps<"Locations">): 
           )
         }
       </AdminScreen>
-      {isAdding ? <PlantSheet onClose={() => setIsAdding(false)} onSaved={openPlant} /> : null}
+      {isAdding ? (
+        <PlantSheet onClose={() => setIsAdding(false)} onSaved={({ id }) => openPlant(id)} />
+      ) : null}
     </>
   );
 }

@@ -1,12 +1,13 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import UserPlus from "lucide-react-native/icons/user-plus";
-import { useState, type ReactElement } from "react";
+import { Fragment, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AdminScreen } from "@/components/admin/AdminScreen";
 import { ErrorBanner } from "@/components/admin/ErrorBanner";
-import { UserSearch, type Option } from "@/components/admin/OptionSearch";
+import type { Option } from "@/components/admin/OptionList";
+import { UserSearch } from "@/components/admin/UserSearch";
 import { RiskLabel } from "@/components/hazards/RiskLabel";
 import {
   EmptyListMessage,
@@ -88,30 +89,34 @@ export function ReassignScreen({ navigation, route }: AdminScreenProps<"Reassign
             />
           )}
           {[...plantNamesById].map(([plantId, plantName]) => (
-            <GroupedList key={plantId} title={plantName}>
-              <ListRow
-                icon={UserPlus}
-                title={assigneesByPlantId[plantId]?.title ?? t("reassign.choose")}
-                subtitle={t(
-                  plantId in assigneesByPlantId ? "reassign.chosenHint" : "reassign.unchosenHint",
-                )}
-                onPress={() => setPickingPlantId(plantId)}
-              />
-              {hazards
-                .filter((hazard) => hazard.plantId === plantId)
-                .map(({ id, refNo, zoneName, status, risk }) => (
-                  <ListRow
-                    key={id}
-                    title={refNo}
-                    subtitle={`${zoneName} · ${t(`common:status.${status}`)}`}
-                    trailing={
-                      <View>
-                        <RiskLabel risk={risk} />
-                      </View>
-                    }
-                  />
-                ))}
-            </GroupedList>
+            <Fragment key={plantId}>
+              <GroupedList title={plantName}>
+                <ListRow
+                  icon={UserPlus}
+                  title={assigneesByPlantId[plantId]?.title ?? t("reassign.choose")}
+                  subtitle={t(
+                    plantId in assigneesByPlantId ? "reassign.chosenHint" : "reassign.unchosenHint",
+                  )}
+                  onPress={() => setPickingPlantId(plantId)}
+                />
+              </GroupedList>
+              <GroupedList>
+                {hazards
+                  .filter((hazard) => hazard.plantId === plantId)
+                  .map(({ id, refNo, zoneName, status, risk }) => (
+                    <ListRow
+                      key={id}
+                      title={refNo}
+                      subtitle={`${zoneName} · ${t(`common:status.${status}`)}`}
+                      trailing={
+                        <View>
+                          <RiskLabel risk={risk} />
+                        </View>
+                      }
+                    />
+                  ))}
+              </GroupedList>
+            </Fragment>
           ))}
           {pickingPlantId ? (
             <ModalSheet

@@ -1,3 +1,4 @@
+import FileUp from "lucide-react-native/icons/file-up";
 import Plus from "lucide-react-native/icons/plus";
 import UserSearch from "lucide-react-native/icons/user-search";
 import X from "lucide-react-native/icons/x";
@@ -6,14 +7,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { InactiveLabel } from "@/components/admin/InactiveLabel";
-import { SEARCH_DELAY_MS } from "@/components/admin/OptionSearch";
 import { PagedList } from "@/components/admin/PagedList";
 import { UserSheet } from "@/components/admin/UserSheet";
 import {
   Avatar,
-  ButtonRow,
   ChipRow,
   EmptyListMessage,
+  IconButton,
   LabeledButton,
   ListRow,
   ScreenHeader,
@@ -24,7 +24,7 @@ import {
   ThemedText,
 } from "@/components/ui";
 import { useAdminPlants, useAdminUsers } from "@/hooks/use-admin-queries";
-import { useDebouncedValue } from "@/hooks/use-debounced-value";
+import { useSearchText } from "@/hooks/use-search-text";
 import { ROLES } from "@/lib/admin/schemas";
 import type { AdminUserSummary } from "@/lib/admin/types";
 import type { Role } from "@/lib/api/types";
@@ -34,11 +34,10 @@ import { spacing } from "@/theme";
 export function UsersScreen({ navigation, route }: AdminScreenProps<"Users">): ReactElement {
   const plantId = route.params?.plantId;
   const { t } = useTranslation(["admin", "common"]);
-  const [searchText, setSearchText] = useState("");
   const [role, setRole] = useState<Role>();
   const [isInactiveOnly, setIsInactiveOnly] = useState(false);
   const [isAdding, setIsAdding] = useState(false);
-  const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const { search, fieldProps } = useSearchText();
   const query = useAdminUsers({
     search,
     role,
@@ -47,6 +46,7 @@ export function UsersScreen({ navigation, route }: AdminScreenProps<"Users">): R
   });
   const plants = useAdminPlants().data ?? [];
   const plant = plants.find(({ id }) => id === plantId);
+  const defaultPlant = plants.length === 1 ? plants[0] : plant;
   const totalCount = query.data?.pages[0]?.totalCount;
   const openUser = (userId: string) => navigation.navigate("User", { userId });
 
@@ -68,24 +68,22 @@ export function UsersScreen({ navigation, route }: AdminScreenProps<"Users">): R
   return (
     <ScreenLayout
       scrollable={false}
-      header={<ScreenHeader title={t("users.title")} />}
-      footer={
-        <ButtonRow>
-          <LabeledButton
-            variant="secondary"
-            label={t("import.title")}
-            onPress={() => navigation.navigate("Import", { kind: "users" })}
-          />
-          <LabeledButton icon={Plus} label={t("user.add")} onPress={() => setIsAdding(true)} />
-        </ButtonRow>
+      header={
+        <ScreenHeader
+          title={t("users.title")}
+          trailing={
+            <IconButton
+              icon={FileUp}
+              label={t("import.title")}
+              onPress={() => navigation.navigate("Import", { kind: "users" })}
+            />
+          }
+        />
       }
+      footer={<LabeledButton icon={Plus} label={t("user.add")} onPress={() => setIsAdding(true)} />}
     >
       <View style={styles.filters}>
-        <SearchField
-          value={searchText}
-          onChangeText={setSearchText}
-          placeholder={t("users.search")}
-        />
+        <SearchField {...fieldProps} placeholder={t("users.search")} />
         <ChipRow scrollable>
           {plant ? (
             <SelectableChip
@@ -125,9 +123,12 @@ export function UsersScreen({ navigation, route }: AdminScreenProps<"Users">): R
       />
       {isAdding ? (
         <UserSheet
-          defaultPlantId={plants.length === 1 ? plants[0]?.id : plantId}
+          defaults={{ plantIds: defaultPlant ? [defaultPlant.id] : [] }}
           onClose={() => setIsAdding(false)}
-          onSaved={(user) => openUser(user.id)}
+          onSaved={(user) => {
+            // Only an assignee has more to set up: zones and a head of department.
+            if (user.roles.includes("assignee")) openUser(user.id);
+          }}
         />
       ) : null}
     </ScreenLayout>
