@@ -99,7 +99,7 @@ test("a hazard goes from report to Closed on three devices", async ({ site, open
   }
 });
 
-test("an unfinished action keeps its text and photo when the app is killed behind the camera", async ({
+test("an unfinished action reopens with its text and photo when the app is killed behind the camera", async ({
   site,
   openDevice,
 }) => {
@@ -114,8 +114,6 @@ test("an unfinished action keeps its text and photo when the app is killed behin
   ]);
 
   await device.restart();
-  await openHazard(device, hazard);
-  await getButton(device, "Continue Action").click();
 
   await expect(device.page.getByRole("textbox", { name: "What did you do?" })).toHaveValue(
     ACTION_DESCRIPTION,
