@@ -7,9 +7,7 @@ export const ServicesContext = createContext<PlatformServices | null>(null);
 export function useServices(): PlatformServices {
   const services = useContext(ServicesContext);
   if (services === null) {
-    throw new Error(
-      "useServices must be called inside a ServicesContext provider",
-    );
+    throw new Error("useServices must be called inside a ServicesContext provider");
   }
   return services;
 }

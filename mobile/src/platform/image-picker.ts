@@ -1,7 +1,5 @@
 export type ImagePickResult =
-  | { status: "picked"; uris: string[] }
-  | { status: "cancelled" }
-  | { status: "denied" };
+  { status: "picked"; uris: string[] } | { status: "cancelled" } | { status: "denied" };
 
 export interface EncodedImage {
   uri: string;
