@@ -1,9 +1,15 @@
-import type { UseMutationResult } from "@tanstack/react-query";
+import { type UseMutationResult, useQueryClient } from "@tanstack/react-query";
 
 import { type ChangeSubmission, submitChange } from "@/lib/sync/submit-change";
 
+import { queryKeys } from "./query-keys";
 import { useLocalMutation } from "./use-local-mutation";
 
 export function useSubmitChange(): UseMutationResult<void, Error, ChangeSubmission> {
-  return useLocalMutation(submitChange);
+  const queryClient = useQueryClient();
+  return useLocalMutation(async (session, submission: ChangeSubmission) => {
+    const hazard = await submitChange(session, submission);
+    // Hazard Detail would otherwise wait behind every other query that the change invalidates.
+    queryClient.setQueryData(queryKeys.hazard(submission.hazardId), hazard);
+  });
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ExportRecordButton } from "@/components/exports/ExportRecordButton";
@@ -39,6 +39,8 @@ export function HazardDetailView({ hazard }: { hazard: LocalHazard }) {
   // Loaded ahead of the Review sheet, which preselects an assignee as it opens.
   useReference();
   const [sheet, setSheet] = useState<{ type: WorkflowSheetType; hazard: LocalHazard } | null>(null);
+  // The sections below the first screenful mount after it has been painted.
+  const showsLowerSections = useDeferredValue(true, false);
 
   const commands = getAvailableCommands(hazard, user);
   const pinnedCommands = getPinnedCommands(commands);
@@ -85,14 +87,18 @@ export function HazardDetailView({ hazard }: { hazard: LocalHazard }) {
         <HazardSummary hazard={hazard} />
         <HazardNotices hazard={hazard} />
         <TimersCard hazard={hazard} />
-        <ActionList hazard={hazard} />
-        <AssignmentCard
-          hazard={hazard}
-          onReassign={canReassign ? () => openSheet("assign_hazard") : undefined}
-        />
-        <EarlierFixesCard hazard={hazard} />
-        <CommentList hazard={hazard} onAddComment={() => openSheet("add_comment")} />
-        <Timeline events={hazard.events} />
+        {showsLowerSections ? (
+          <>
+            <ActionList hazard={hazard} />
+            <AssignmentCard
+              hazard={hazard}
+              onReassign={canReassign ? () => openSheet("assign_hazard") : undefined}
+            />
+            <EarlierFixesCard hazard={hazard} />
+            <CommentList hazard={hazard} onAddComment={() => openSheet("add_comment")} />
+            <Timeline events={hazard.events} />
+          </>
+        ) : null}
       </ScreenLayout>
       {sheet ? <WorkflowSheet {...sheet} onClose={() => setSheet(null)} /> : null}
     </>

@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { memo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -26,7 +26,10 @@ interface CategoryPickerProps {
 }
 
 /** The tiles and the near-miss switch are two controls for one value. */
-export function CategoryPicker({ value, onChange }: CategoryPickerProps) {
+export const CategoryPicker = memo(function CategoryPicker({
+  value,
+  onChange,
+}: CategoryPickerProps) {
   const { t } = useTranslation(["report", "common"]);
   const { width, fontScale } = useWindowDimensions();
   const hasTwoColumns = width / fontScale < MIN_WIDTH_FOR_ONE_ROW;
@@ -82,7 +85,7 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   nearMiss: { flexDirection: "row", alignItems: "center", gap: spacing.sm },

@@ -1,5 +1,5 @@
 import MapPin from "lucide-react-native/icons/map-pin";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -18,7 +18,11 @@ interface LocationCardProps {
 }
 
 /** Shows the pickers until a zone is known, then the zone and its open hazards. */
-export function LocationCard({ zoneId, onChange, error }: LocationCardProps) {
+export const LocationCard = memo(function LocationCard({
+  zoneId,
+  onChange,
+  error,
+}: LocationCardProps) {
   const { t } = useTranslation("report");
   const { data: reference } = useReference();
   const [isEditing, setIsEditing] = useState(false);
@@ -61,7 +65,7 @@ export function LocationCard({ zoneId, onChange, error }: LocationCardProps) {
       <AlreadyReportedRow zone={location.zone} />
     </SurfaceCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: {

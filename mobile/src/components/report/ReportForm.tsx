@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Siren from "lucide-react-native/icons/siren";
+import { useCallback } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -75,6 +76,9 @@ export function ReportForm({
   const { field: description } = useController({ control, name: "description" });
   const { field: confidential } = useController({ control, name: "confidential" });
   const hasPhoto = photoIds.value.length > 0;
+  // Stable, so that typing a description does not re-render the memoised location pickers.
+  const { onChange: setZoneId } = zoneId;
+  const changeZone = useCallback((id: string | null) => setZoneId(id ?? ""), [setZoneId]);
 
   async function submitReport(payload: ReportPayload) {
     autosave.setEnabled(false);
@@ -150,7 +154,7 @@ export function ReportForm({
       ) : null}
       <LocationCard
         zoneId={zoneId.value}
-        onChange={(id) => zoneId.onChange(id ?? "")}
+        onChange={changeZone}
         error={errors.zoneId ? t("errors.zoneRequired") : undefined}
       />
       <PhotoField

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -23,7 +24,12 @@ interface RiskPickerProps {
   error?: string;
 }
 
-export function RiskPicker({ value, onChange, label, error }: RiskPickerProps) {
+export const RiskPicker = memo(function RiskPicker({
+  value,
+  onChange,
+  label,
+  error,
+}: RiskPickerProps) {
   const { t } = useTranslation(["report", "common"]);
   const { fontScale } = useWindowDimensions();
   const groupLabel = label ?? t("form.risk");
@@ -61,7 +67,7 @@ export function RiskPicker({ value, onChange, label, error }: RiskPickerProps) {
       </FieldFrame>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },

@@ -65,13 +65,18 @@ export async function readHazards(
   );
 }
 
-/** Call it in every transaction that changes the outbox entries of `hazardIds`. */
+/**
+ * Call it in every transaction that changes the outbox entries of `hazardIds`. Returns the hazards
+ * as they are now.
+ */
 export async function updateListRows(
   executor: Executor,
   viewer: Viewer,
   hazardIds: string[],
-): Promise<void> {
-  await writeListRows(executor, await readHazards(executor, viewer, hazardIds));
+): Promise<LocalHazard[]> {
+  const localHazards = await readHazards(executor, viewer, hazardIds);
+  await writeListRows(executor, localHazards);
+  return localHazards;
 }
 
 /** Stores each hazard unless the phone has a newer copy: responses can arrive out of order. */

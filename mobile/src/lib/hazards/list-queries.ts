@@ -116,7 +116,9 @@ export async function countHazards(executor: Executor, user: CurrentUser): Promi
       toValidate: countList("review", eq(listItems.status, "PendingValidation")),
       escalations: countList("escalations"),
     })
-    .from(listItems);
+    .from(listItems)
+    // Both sides are indexed, so the finished hazards of others are never read.
+    .where(or(isOpen, buildListCondition("mine", user)));
   return counts!;
 }
 

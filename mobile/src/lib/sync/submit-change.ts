@@ -1,6 +1,7 @@
 import { deleteDraft } from "@/lib/database/drafts";
 import { type Change, sanitizeChange } from "@/lib/hazards/changes";
 import { readHazards, storeUnsentHazard, updateListRows } from "@/lib/hazards/hazard-store";
+import type { LocalHazard } from "@/lib/hazards/types";
 import { buildUnsentHazard } from "@/lib/hazards/unsent-hazard";
 import type { Executor } from "@/lib/database/database";
 import { isVersioned } from "@/lib/hazards/workflow";
@@ -74,13 +75,16 @@ async function resolveVersion(
   return submission.version ?? hazard?.version ?? 0;
 }
 
-/** Saves a change, its photo rows and its effect on the lists in one transaction. */
+/**
+ * Saves a change, its photo rows and its effect on the lists in one transaction. Returns the
+ * changed hazard, unless it is not on the phone.
+ */
 export async function submitChange(
   context: SyncContext,
   submission: ChangeSubmission,
-): Promise<void> {
+): Promise<LocalHazard | undefined> {
   const { hazardId, draftKey, replacesChangeId } = submission;
-  await writeRecords(context, async (executor) => {
+  const [hazard] = await writeRecords(context, async (executor) => {
     const entry: NewEntry = {
       ...sanitizeChange(submission),
       id: context.createId(),
@@ -98,12 +102,13 @@ export async function submitChange(
       const occurredAt = [replacedEntry.occurredAt, entry.occurredAt].sort()[0]!;
       await replaceEntry(context, executor, replacedEntry.id, { ...entry, occurredAt });
     }
-    await updateListRows(executor, context.viewerStore.getState(), [hazardId]);
     if (draftKey !== undefined) {
       await deleteDraft(executor, draftKey);
     }
+    return updateListRows(executor, context.viewerStore.getState(), [hazardId]);
   });
   if (draftKey !== undefined) {
     context.notifyChange("drafts");
   }
+  return hazard;
 }
