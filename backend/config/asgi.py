@@ -1,19 +1,29 @@
+import gc
 import os
+from importlib import import_module
 
+import django
 from channels.routing import ProtocolTypeRouter, URLRouter
-from django.core.asgi import get_asgi_application
+from django.conf import settings
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 # The imports below need the app registry, which this call populates.
-http_application = get_asgi_application()
+django.setup(set_prefix=False)
 
+from cordon.common.asgi_handler import ThreadPoolASGIHandler
 from cordon.common.body_limit import BodyLimitMiddleware
 from cordon.notifications.routing import websocket_urlpatterns
 
 application = ProtocolTypeRouter(
     {
-        "http": BodyLimitMiddleware(http_application),
+        "http": BodyLimitMiddleware(ThreadPoolASGIHandler()),
         "websocket": URLRouter(websocket_urlpatterns),  # type: ignore[arg-type]
     }
 )
+
+# Keep the loaded modules out of garbage collections, and collect less often: a page of hazards
+# allocates thousands of containers, none of them in a cycle.
+import_module(settings.ROOT_URLCONF)
+gc.freeze()
+gc.set_threshold(20_000)

@@ -75,6 +75,7 @@ DATABASES["default"]["OPTIONS"]["pool"] = {
     # When a whole shift reconnects, requests queue for a connection instead of failing.
     "timeout": 120,
 }
+REQUEST_THREAD_COUNT = DATABASES["default"]["OPTIONS"]["pool"]["max_size"]
 
 CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
     "default": {
