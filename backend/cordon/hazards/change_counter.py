@@ -5,6 +5,7 @@ from collections.abc import Collection
 
 from django.db import connection
 
+from cordon.common.compiled_queries import CompiledQuery
 from cordon.hazards.models import ChangeCounter
 
 INCREMENT_COUNTER_SQL = """
@@ -17,6 +18,7 @@ _MARK_CHANGED_SQL = f"""
     WITH counter AS ({INCREMENT_COUNTER_SQL})
     UPDATE hazards_hazard SET change_sequence = counter.value FROM counter WHERE id = ANY(%s)
 """
+_COUNTER_QUERY = CompiledQuery(ChangeCounter.objects.all())
 
 
 def mark_hazards_changed(hazard_ids: Collection[uuid.UUID]) -> None:
@@ -30,7 +32,8 @@ def mark_hazards_changed(hazard_ids: Collection[uuid.UUID]) -> None:
 
 
 def get_change_counter() -> ChangeCounter:
-    return ChangeCounter.objects.get_or_create(id=1)[0]
+    counters = _COUNTER_QUERY.fetch_instances()
+    return counters[0] if counters else ChangeCounter.objects.get_or_create(id=1)[0]
 
 
 def replace_epoch() -> None:

@@ -3,6 +3,7 @@
 from datetime import datetime, timedelta
 from enum import StrEnum
 
+from cordon.common.compiled_queries import CompiledQuery
 from cordon.hazards.choices import FINAL_STATUSES, Risk, TimerStage
 from cordon.hazards.models import Hazard, SlaSetting
 
@@ -12,6 +13,7 @@ DEFAULT_ACK_AND_CLOSE_HOURS = {
     Risk.MEDIUM: (24, 7 * 24),
     Risk.LOW: (72, 30 * 24),
 }
+SLA_SETTINGS_QUERY = CompiledQuery(SlaSetting.objects.all())
 
 
 class Timer(StrEnum):
@@ -28,7 +30,7 @@ def get_default_sla_setting(risk: str) -> SlaSetting:
 
 def get_sla_settings() -> dict[str, SlaSetting]:
     """Return the setting in force for each risk, highest risk first."""
-    stored = {setting.risk: setting for setting in SlaSetting.objects.all()}
+    stored = {setting.risk: setting for setting in SLA_SETTINGS_QUERY.fetch_instances()}
     return {risk: stored.get(risk) or get_default_sla_setting(risk) for risk in Risk.values}
 
 

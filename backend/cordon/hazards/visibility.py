@@ -7,11 +7,30 @@ from uuid import UUID
 from django.db.models import Q, QuerySet
 
 from cordon.accounts.models import Role, User
+from cordon.common.compiled_queries import CompiledQuery, Parameter
+from cordon.common.lookups import IdIn
 from cordon.hazards.choices import Category
 from cordon.hazards.models import Hazard
 from cordon.locations.models import Plant, Zone
 
 PLANT_WIDE_ROLES = (Role.EHS, Role.HOD, Role.MANAGEMENT)
+
+IS_OF_USER = Q(user_id=Parameter("user_id"))
+PLANT_IDS_QUERY = CompiledQuery(
+    Plant.members.through.objects.filter(IS_OF_USER).values_list("plant_id")
+)
+ZONE_IDS_QUERY = CompiledQuery(
+    Zone.in_charges.through.objects.filter(IS_OF_USER).values_list("zone_id")
+)
+GRANTED_IDS_QUERY = CompiledQuery(
+    Hazard.past_assignees.through.objects.filter(IS_OF_USER)
+    .values_list("hazard_id")
+    .union(
+        Hazard.escalated_to.through.objects.filter(IS_OF_USER)
+        .exclude(IdIn("hazard__plant_id", Parameter("visible_plant_ids")))
+        .values_list("hazard_id")
+    )
+)
 
 
 @dataclass(frozen=True)
@@ -22,13 +41,11 @@ class Scope:
 
     @cached_property
     def plant_ids(self) -> frozenset[UUID]:
-        memberships = Plant.members.through.objects.filter(user_id=self.user.id)
-        return frozenset(memberships.values_list("plant_id", flat=True))
+        return frozenset(PLANT_IDS_QUERY.fetch_values(user_id=self.user.id))
 
     @cached_property
     def zone_ids(self) -> frozenset[UUID]:
-        memberships = Zone.in_charges.through.objects.filter(user_id=self.user.id)
-        return frozenset(memberships.values_list("zone_id", flat=True))
+        return frozenset(ZONE_IDS_QUERY.fetch_values(user_id=self.user.id))
 
     def is_ehs_of(self, plant_id: UUID) -> bool:
         return self.user.has_role(Role.EHS) and plant_id in self.plant_ids
@@ -40,15 +57,9 @@ class Scope:
         user = self.user
         plant_ids = self.plant_ids if user.has_role(*PLANT_WIDE_ROLES) else frozenset()
         # Individual grants are passed as values: a subquery under OR forces a sequential scan.
-        granted_ids = [
-            *Hazard.past_assignees.through.objects.filter(user_id=user.id)
-            .values_list("hazard_id", flat=True)
-            .union(
-                Hazard.escalated_to.through.objects.filter(user_id=user.id)
-                .exclude(hazard__plant_id__in=plant_ids)
-                .values_list("hazard_id", flat=True)
-            )
-        ]
+        granted_ids = GRANTED_IDS_QUERY.fetch_values(
+            user_id=user.id, visible_plant_ids=list(plant_ids)
+        )
         condition = (
             Q(reporter_id=user.id)
             | Q(assignee_id=user.id)

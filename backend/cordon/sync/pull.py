@@ -42,12 +42,14 @@ def pull_changes(*, user: User, since: str | None) -> dict[str, Any]:
         changed_hazards = visible_hazards.filter(
             _build_range_condition(start, end), _build_retention_condition(start, now)
         ).order_by("change_sequence", "id")
-        rows = serialize_hazards(changed_hazards[: PAGE_SIZE + 1], user)
-        if len(rows) > PAGE_SIZE:
-            del rows[PAGE_SIZE:]
-            end = replace(end, change_sequence=rows[-1]["revision"], hazard_id=rows[-1]["id"])
+        positions = list(changed_hazards.values_list("change_sequence", "id")[: PAGE_SIZE + 1])
+        rows = serialize_hazards((hazard_id for _, hazard_id in positions[:PAGE_SIZE]), scope)
+        if len(positions) > PAGE_SIZE:
+            # Not the last row's revision: that hazard may have changed again since it was selected.
+            change_sequence, hazard_id = positions[PAGE_SIZE - 1]
+            end = replace(end, change_sequence=change_sequence, hazard_id=hazard_id)
             remaining_count = max(1, changed_hazards.count() - PAGE_SIZE)
-        if not is_full_pull:
+        if scope.zone_ids and not is_full_pull:
             moved_hazards = Hazard.objects.filter(
                 _build_range_condition(start, end), previous_zone_id__in=scope.zone_ids
             )

@@ -5,6 +5,7 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Any
+from uuid import UUID
 
 from django.db import IntegrityError, transaction
 from django.utils import timezone
@@ -35,9 +36,17 @@ class Batch:
 
     scope: Scope
     cache: BatchCache = field(default_factory=BatchCache)
-    # The ids are as the phone sent them, because a malformed change fails its hazard too.
+    created_hazard_ids: set[UUID] = field(default_factory=set)
+    # These ids are as the phone sent them, because a malformed change fails its hazard too.
     failed_hazard_ids: set[str] = field(default_factory=set)
     uncreated_hazard_ids: set[str] = field(default_factory=set)
+
+    def filter_visible_ids(self, hazard_ids: set[UUID]) -> set[UUID]:
+        # Everyone can open their own reports.
+        if hazard_ids <= self.created_hazard_ids:
+            return hazard_ids
+        hazards = self.scope.filter_visible_hazards().filter(id__in=hazard_ids)
+        return set(hazards.values_list("id", flat=True))
 
     def add_failure(self, raw_change: Mapping[str, Any]) -> None:
         hazard_id = _get_raw_hazard_id(raw_change)
@@ -82,8 +91,8 @@ def push_changes(
             batch.add_failure(raw_change)
         results.append(result)
 
-    visible_hazards = batch.scope.filter_visible_hazards().filter(id__in=hazard_ids)
-    hazards = {str(row["id"]): row for row in serialize_hazards(visible_hazards, user)}
+    visible_ids = batch.filter_visible_ids(hazard_ids)
+    hazards = {row["id"]: row for row in serialize_hazards(visible_ids, batch.scope)}
     for raw_change, result in zip(changes, results, strict=True):
         if hazard := hazards.get(_get_raw_hazard_id(raw_change)):
             result["hazard"] = hazard
@@ -116,6 +125,8 @@ def _apply_change_once(batch: Batch, change: Change, received_at: datetime) -> N
             apply_change(
                 scope=batch.scope, change=change, received_at=received_at, cache=batch.cache
             )
+        if change.type == ChangeType.CREATE_HAZARD:
+            batch.created_hazard_ids.add(change.hazard_id)
     except IntegrityError as error:
         if not isinstance(error.__cause__, UniqueViolation):
             raise

@@ -2,7 +2,6 @@
 
 from io import BytesIO
 from typing import Any
-from uuid import UUID
 
 from django.utils.translation import gettext as _
 from reportlab.pdfgen.canvas import Canvas
@@ -56,7 +55,7 @@ def _draw_footer(canvas: Canvas, record: HazardRecord) -> None:
         ref_no=record.hazard["refNo"],
         page=canvas.getPageNumber(),
         name=record.exported_by,
-        time=format_time(record.exported_at, record.time_zone),
+        time=format_time(record.exported_at.isoformat(), record.time_zone),
         time_zone=record.time_zone.key,
     )
     paragraph = create_paragraph(text, layout.CAPTION)
@@ -131,7 +130,7 @@ def _build_sla_results(record: HazardRecord) -> list[Flowable]:
     return [*layout.create_heading(_("SLA results")), layout.create_table(rows, [0.25] * 4)]
 
 
-def _build_photo_grid(record: HazardRecord, photos: list[tuple[str, UUID]]) -> list[Flowable]:
+def _build_photo_grid(record: HazardRecord, photos: list[tuple[str, str]]) -> list[Flowable]:
     """`photos` holds (caption, photo id) pairs."""
     cells: list[layout.Cell] = [
         [

@@ -37,8 +37,10 @@ CHANGE_LABELS: dict[str, tuple[Any, labels.Labels]] = {
 }
 
 
-def format_time(value: datetime | None, time_zone: ZoneInfo) -> str:
-    return f"{value.astimezone(time_zone):%Y-%m-%d %H:%M}" if value else EMPTY_VALUE
+def format_time(iso_time: str | None, time_zone: ZoneInfo) -> str:
+    if iso_time is None:
+        return EMPTY_VALUE
+    return f"{datetime.fromisoformat(iso_time).astimezone(time_zone):%Y-%m-%d %H:%M}"
 
 
 def build_timeline(record: HazardRecord) -> list[Flowable]:
@@ -71,7 +73,8 @@ def _build_event_row(event: dict[str, Any], time_zone: ZoneInfo) -> list[layout.
     if event["note"]:
         details.append(create_paragraph(event["note"], layout.BODY))
     remarks = [_describe_change(change) for change in event["changes"]]
-    if event["receivedAt"] - event["at"] >= MIN_NOTED_DELAY:
+    delay = datetime.fromisoformat(event["receivedAt"]) - datetime.fromisoformat(event["at"])
+    if delay >= MIN_NOTED_DELAY:
         received_time = format_time(event["receivedAt"], time_zone)
         remarks.append(_("Received by the server at {time}").format(time=received_time))
     if remarks:

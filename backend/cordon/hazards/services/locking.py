@@ -10,12 +10,18 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 
+from cordon.common.compiled_queries import CompiledQuery, Parameter
+from cordon.common.lookups import IdIn
 from cordon.hazards.models import Hazard
 from cordon.locations.models import Zone
 
+LOCK_ZONES_QUERY = CompiledQuery(
+    Zone.objects.filter(IdIn("id", Parameter("ids"))).order_by("id").select_for_update(no_key=True)
+)
+
 
 def lock_zones(zone_ids: Iterable[UUID]) -> list[Zone]:
-    return list(Zone.objects.filter(id__in=zone_ids).order_by("id").select_for_update(no_key=True))
+    return LOCK_ZONES_QUERY.fetch_instances(ids=list(set(zone_ids)))
 
 
 def lock_hazards(hazards: QuerySet[Hazard]) -> list[Hazard]:

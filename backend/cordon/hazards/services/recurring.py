@@ -7,8 +7,9 @@ affects only the two after it. The caller holds the zone's lock.
 from datetime import timedelta
 from uuid import UUID
 
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 
+from cordon.common.compiled_queries import CompiledQuery, Parameter
 from cordon.hazards.choices import Status
 from cordon.hazards.conditions import IS_VALID, NEWEST_FIRST
 from cordon.hazards.models import Hazard
@@ -16,6 +17,19 @@ from cordon.hazards.services.context import ChangeContext
 
 RECURRING_WINDOW = timedelta(days=90)
 EARLIER_HAZARD_COUNT = 2
+
+
+def _filter_group(zone_id: UUID | Parameter, category: str | Parameter) -> QuerySet[Hazard]:
+    return Hazard.objects.filter(IS_VALID, zone_id=zone_id, category=category).only(
+        "reported_at", "recurring", "is_recurring_manual"
+    )
+
+
+NEWEST_IN_GROUP_QUERY = CompiledQuery(
+    _filter_group(Parameter("zone_id"), Parameter("category")).order_by(*NEWEST_FIRST)[
+        :EARLIER_HAZARD_COUNT
+    ]
+)
 
 
 def recompute_recurring_flags(
@@ -48,14 +62,12 @@ def _get_neighbours(
     hazard: Hazard, *, zone_id: UUID, category: str
 ) -> tuple[list[Hazard], list[Hazard]]:
     """Return the nearest hazards before and after `hazard`, each list in report order."""
-    group = Hazard.objects.filter(IS_VALID, zone_id=zone_id, category=category).only(
-        "reported_at", "recurring", "is_recurring_manual"
-    )
-    newest = list(group.order_by(*NEWEST_FIRST)[:EARLIER_HAZARD_COUNT])
+    newest = NEWEST_IN_GROUP_QUERY.fetch_instances(zone_id=zone_id, category=category)
     if all(other.reported_at < hazard.reported_at for other in newest):
         # The usual case: a new report, with nothing after it.
         return newest[::-1], []
 
+    group = _filter_group(zone_id, category)
     is_earlier = Q(reported_at__lte=hazard.reported_at)
     is_later = Q(reported_at__gt=hazard.reported_at)
     if not hazard._state.adding:

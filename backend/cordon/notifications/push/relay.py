@@ -10,6 +10,8 @@ from uuid import UUID
 import httpx
 from django.conf import settings
 
+from cordon.common.compiled_queries import CompiledQuery, Parameter
+from cordon.common.lookups import IdIn
 from cordon.notifications.models import Device
 from cordon.notifications.push.gateway import PushMessage
 from cordon.notifications.push.relay_payloads import build_relay_entry
@@ -31,6 +33,10 @@ DEAD_TOKEN_ERRORS = (
     "not a valid FCM registration token",
 )
 
+DEVICE_OWNERS_QUERY = CompiledQuery(
+    Device.objects.filter(IdIn("user_id", Parameter("user_ids"))).values_list("user_id")
+)
+
 
 class Target(NamedTuple):
     message: PushMessage
@@ -49,7 +55,7 @@ class RelayPushGateway:
     def filter_reachable_user_ids(self, user_ids: Collection[UUID]) -> set[UUID]:
         if not settings.PUSH_RELAY_URL:
             return set()
-        return set(Device.objects.filter(user_id__in=user_ids).values_list("user_id", flat=True))
+        return set(DEVICE_OWNERS_QUERY.fetch_values(user_ids=list(user_ids)))
 
     def send(self, messages: Sequence[PushMessage]) -> set[int]:
         targets = list_targets(messages)
