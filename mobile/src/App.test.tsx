@@ -28,6 +28,12 @@ function arrangePreferenceRoute({ api }) {
 
 beforeEach(() => setDeviceLanguage("en"));
 
+test("the My Items tab counts the tasks that are waiting", async () => {
+  await renderApp({ user: buildAssignee(), hazards: [buildAssignedHazard()] });
+
+  expect(await screen.findByLabelText("My Items, 1 waiting")).toBeOnTheScreen();
+});
+
 test("opens a link that arrived while signed out after sign-in", async () => {
   const hazard = buildHazard();
   jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(`cordon://h/${hazard.id}`);

@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ThemedText } from "@/components/ui";
 import { useUnreadCount } from "@/hooks/use-notifications";
+import { useWaitingWorkCount } from "@/hooks/use-waiting-work-count";
 import { DashboardScreen } from "@/screens/DashboardScreen";
 import { MyItemsScreen } from "@/screens/MyItemsScreen";
 import { NotificationsScreen } from "@/screens/NotificationsScreen";
@@ -65,16 +66,20 @@ function buildTabOptions(name: keyof TabParamList, label: string): BottomTabNavi
   };
 }
 
+function buildBadgeOptions(count: number, label: string): BottomTabNavigationOptions {
+  if (count === 0) return {};
+  return {
+    tabBarBadge: count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count,
+    tabBarAccessibilityLabel: label,
+  };
+}
+
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const unreadCount = useUnreadCount();
+  const workCount = useWaitingWorkCount();
   useOpenPendingLink();
-
-  const unreadOptions: BottomTabNavigationOptions = {
-    tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
-    tabBarAccessibilityLabel: t("unreadNotifications", { count: unreadCount }),
-  };
 
   return (
     <Tab.Navigator
@@ -89,12 +94,16 @@ export function TabNavigator(): ReactElement {
       })}
     >
       <Tab.Screen name="Report" component={ReportScreen} />
-      <Tab.Screen name="MyItems" component={MyItemsScreen} />
+      <Tab.Screen
+        name="MyItems"
+        component={MyItemsScreen}
+        options={buildBadgeOptions(workCount, t("waitingItems", { count: workCount }))}
+      />
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
       <Tab.Screen
         name="Notifications"
         component={NotificationsScreen}
-        options={unreadCount > 0 ? unreadOptions : {}}
+        options={buildBadgeOptions(unreadCount, t("unreadNotifications", { count: unreadCount }))}
       />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>

@@ -37,6 +37,15 @@ test("the assignee acknowledges with one press", async () => {
   expect(await waitForPushedChange(api)).toMatchObject({ type: "acknowledge_hazard", version: 2 });
 });
 
+test("an HOD can call the assignee of an open hazard", async () => {
+  await renderHazard(
+    buildAssignedHazard(),
+    buildUser({ id: "user-hod", roles: ["reporter", "hod"] }),
+  );
+
+  expect(await screen.findByRole("button", { name: "Call Luis Ortega" })).toBeOnTheScreen();
+});
+
 test("a reporter is not offered the assignee's step", async () => {
   await renderHazard(buildAssignedHazard(), buildUser());
 

@@ -31,7 +31,7 @@ export function EarlierFixesCard({ hazard }: { hazard: LocalHazard }) {
       {hazard.earlierFixes.map((fix) => (
         <View key={fix.refNo} style={styles.fix}>
           <View style={styles.fixHeading}>
-            <ThemedText variant="metadata" color="textMuted" tabular>
+            <ThemedText variant="metadata" color="textMuted">
               {fix.refNo} · {formatDate(fix.closedAt)}
             </ThemedText>
             {fix.controlType ? <ControlTypeLabel controlType={fix.controlType} /> : null}

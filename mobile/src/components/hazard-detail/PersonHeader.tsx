@@ -16,7 +16,7 @@ export function PersonHeader({ name, subtitle, trailing }: PersonHeaderProps) {
       <Avatar name={name} size={36} variant="info" />
       <View style={styles.text}>
         <ThemedText variant="rowTitle">{name}</ThemedText>
-        <ThemedText variant="metadata" color="textMuted" tabular>
+        <ThemedText variant="metadata" color="textMuted">
           {subtitle}
         </ThemedText>
       </View>

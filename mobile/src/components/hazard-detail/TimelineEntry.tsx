@@ -39,7 +39,7 @@ export function TimelineEntry({ event, isLast }: { event: HazardEvent; isLast: b
       </View>
       <View style={[styles.content, !isLast && styles.contentSpacing]}>
         <ThemedText variant="control">{title}</ThemedText>
-        <ThemedText variant="metadata" color="textMuted" tabular>
+        <ThemedText variant="metadata" color="textMuted">
           {[event.actorName, formatDateTime(event.at)].filter(Boolean).join(" · ")}
         </ThemedText>
         {details.map((detail) => (

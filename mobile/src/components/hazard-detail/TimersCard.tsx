@@ -62,7 +62,7 @@ function TimerColumn({
     : t(`timers.${timer.kind}By`, { time: formatDueTime() });
   return (
     <View style={styles.column}>
-      <ThemedText variant="metadata" color="textMuted" tabular style={styles.label}>
+      <ThemedText variant="metadata" color="textMuted" style={styles.label}>
         {label}
       </ThemedText>
       <ThemedText variant="control" color={STATE_COLORS[timer.state].text} tabular>

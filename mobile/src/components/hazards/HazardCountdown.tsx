@@ -2,6 +2,7 @@ import Clock from "lucide-react-native/icons/clock";
 import { useTranslation } from "react-i18next";
 
 import { useCurrentTime } from "@/hooks/use-clock";
+import { useCurrentUser } from "@/hooks/use-current-user";
 import { useFormat } from "@/hooks/use-format";
 import { getActiveTimer, type Timer } from "@/lib/hazards/timers";
 import type { HazardListItem } from "@/lib/hazards/types";
@@ -18,15 +19,19 @@ const STATE_VARIANTS: Partial<Record<Timer["state"], Variant>> = {
 export function HazardCountdown({ hazard }: { hazard: HazardListItem }) {
   const { t } = useTranslation("hazards");
   const { formatDuration } = useFormat();
+  const { roles } = useCurrentUser();
   const timer = getActiveTimer(hazard, useCurrentTime());
   if (!timer) return null;
 
+  // "Ack" is the word of those who acknowledge or supervise. A reporter waits for a response.
+  const isReporterOnly = roles.every((role) => role === "reporter");
+  const wording = timer.kind === "ack" && isReporterOnly ? "response" : timer.kind;
   const direction = timer.state === "overdue" ? "late" : "left";
   const duration = formatDuration(Math.abs(timer.remainingMs));
   return (
     <IconText
       icon={Clock}
-      text={t(`countdown.${timer.kind}.${direction}`, { duration })}
+      text={t(`countdown.${wording}.${direction}`, { duration })}
       variant={STATE_VARIANTS[timer.state]}
       textVariant="badge"
     />

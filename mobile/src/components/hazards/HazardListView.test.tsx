@@ -13,6 +13,7 @@ import { HazardPhoto } from "./HazardPhoto";
 
 // HazardPhoto is not memoised, so its call count is the number of row renders.
 jest.mock("./HazardPhoto", () => ({ HazardPhoto: jest.fn(() => null) }));
+jest.mock("@/hooks/use-current-user", () => ({ useCurrentUser: () => ({ roles: ["reporter"] }) }));
 jest.mock("@react-navigation/native", () => {
   const navigation = { navigate: jest.fn() };
   return { ...jest.requireActual("@react-navigation/native"), useNavigation: () => navigation };
@@ -46,7 +47,7 @@ test("a clock tick re-renders the countdowns and not their rows", () => {
 
   act(() => jest.advanceTimersByTime(5 * 60_000));
 
-  expect(screen.getAllByText("Ack in 25 min")).toHaveLength(3);
+  expect(screen.getAllByText("Response in 25 min")).toHaveLength(3);
   expect(HazardPhoto).not.toHaveBeenCalled();
 });
 

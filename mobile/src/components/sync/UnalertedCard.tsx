@@ -1,21 +1,14 @@
 import CloudOff from "lucide-react-native/icons/cloud-off";
-import Phone from "lucide-react-native/icons/phone";
 import Siren from "lucide-react-native/icons/siren";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import {
-  Avatar,
-  Divider,
-  IconButton,
-  IconContainer,
-  showToast,
-  SurfaceCard,
-  ThemedText,
-} from "@/components/ui";
+import { CallButton } from "@/components/hazards/CallButton";
+import { Avatar, Divider, IconContainer, SurfaceCard, ThemedText } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useReference } from "@/hooks/use-reference";
+import { useSyncStatus } from "@/hooks/use-sync-status";
 import { findLocation } from "@/lib/report/zones";
 import { colors, spacing } from "@/theme";
 
@@ -24,6 +17,8 @@ export function UnalertedCard({ zoneId, isRefused }: { zoneId: string; isRefused
   const { t } = useTranslation("sync");
   const currentUser = useCurrentUser();
   const { data: reference } = useReference();
+  const { isOnline, lastError } = useSyncStatus();
+  const unsentMessageKey = isOnline && lastError === null ? "sendingMessage" : "message";
   const location = reference ? findLocation(reference, zoneId) : null;
   const inCharges = (reference?.users ?? []).filter(
     ({ id, active }) =>
@@ -40,7 +35,7 @@ export function UnalertedCard({ zoneId, isRefused }: { zoneId: string; isRefused
             {t("unalerted.title")}
           </ThemedText>
           <ThemedText variant="supporting" color="textSecondary">
-            {t(isRefused ? "unalerted.refusedMessage" : "unalerted.message")}
+            {t(`unalerted.${isRefused ? "refusedMessage" : unsentMessageKey}`)}
           </ThemedText>
         </View>
       </View>
@@ -74,15 +69,6 @@ interface ContactRowProps {
 }
 
 function ContactRow({ leading, name, detail, phone }: ContactRowProps) {
-  const { t } = useTranslation("sync");
-
-  function startCall(number: string) {
-    // Rejects on a device with no dialler, such as a tablet.
-    Linking.openURL(`tel:${number.replace(/[^\d+]/g, "")}`).catch(() =>
-      showToast(t("unalerted.callFailed", { phone: number }), "error"),
-    );
-  }
-
   return (
     <View style={styles.contact}>
       {leading}
@@ -92,14 +78,7 @@ function ContactRow({ leading, name, detail, phone }: ContactRowProps) {
           {detail}
         </ThemedText>
       </View>
-      {phone ? (
-        <IconButton
-          variant="success"
-          icon={Phone}
-          label={t("unalerted.call", { name })}
-          onPress={() => startCall(phone)}
-        />
-      ) : null}
+      {phone ? <CallButton name={name} phone={phone} /> : null}
     </View>
   );
 }

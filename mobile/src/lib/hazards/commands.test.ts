@@ -25,6 +25,12 @@ test.each([
   ["EHS of another plant", {}, buildReviewer({ plantIds: ["plant-2"] }), []],
   ["an in-charge, a new Medium report", {}, buildAssignee(), []],
   ["an in-charge, a new High report", { risk: "High" }, buildAssignee(), ["record_first_response"]],
+  [
+    "an in-charge, a High hazard with an action",
+    { ...TO_VALIDATE, risk: "High" },
+    buildAssignee(),
+    [],
+  ],
   ["the assignee", { ...ASSIGNED, status: "Assigned" }, buildAssignee(), ["acknowledge_hazard"]],
   ["the assignee, returned", { ...ASSIGNED, status: "Returned" }, buildAssignee(), ["add_action"]],
   ["EHS, to validate", TO_VALIDATE, buildReviewer(), ["return_hazard", "close_hazard"]],

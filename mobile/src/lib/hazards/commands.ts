@@ -68,11 +68,12 @@ function getBlockedReason(
 
 /** Returns the changes that the role and the status allow. The server checks each one again. */
 export function getAvailableCommands(hazard: LocalHazard, user: CurrentUser): HazardCommand[] {
+  const needsFirstResponse = hazard.risk === "High" && hazard.actions.length === 0;
   return (Object.keys(TRANSITIONS) as ChangeType[])
     .filter((type) => {
       const { from, actor } = TRANSITIONS[type];
       return from.includes(hazard.status) && isAllowedActor(actor, hazard, user);
     })
-    .filter((type) => type !== "record_first_response" || hazard.risk === "High")
+    .filter((type) => type !== "record_first_response" || needsFirstResponse)
     .map((type) => ({ type, blockedReason: getBlockedReason(type, hazard, user) }));
 }
