@@ -11,7 +11,7 @@ function renderWithHandler(handler) {
 }
 
 async function renderDashboard(overrides = {}) {
-  const device = await renderWithHandler(() => buildDashboard(overrides));
+  const device = await renderWithHandler(() => buildDashboard({ closureCount: 1, ...overrides }));
   await screen.findByText("SLA compliance");
   return device;
 }
@@ -61,6 +61,12 @@ describe("figures", () => {
     ).toBeOnTheScreen();
   });
 
+  test("shows one sentence in place of the charts of an empty period", async () => {
+    await renderDashboard({ closureCount: 0 });
+
+    expect(screen.getAllByText(/^No hazards in this period/)).toHaveLength(1);
+  });
+
   test("states the change from the previous period", async () => {
     const previous = { ...buildDashboard().previous, medianCloseMinutes: 300 };
 
@@ -102,6 +108,14 @@ describe("weekly chart", () => {
     ).toBeOnTheScreen();
   });
 
+  test("starts at the latest week that has a count", async () => {
+    await renderDashboard({ weeks: buildWeeks([2, 5, 0]) });
+
+    expect(
+      getCard("weekly-trend").getByRole("button", { name: /^Identified, .*: 5$/ }),
+    ).toBeOnTheScreen();
+  });
+
   test("opens the list of the selected week", async () => {
     await renderDashboard({ weeks: buildWeeks([2, 5, 1]) });
     fireEvent.press(getCard("weekly-trend").getByRole("button", { name: "Previous week" }));
@@ -116,7 +130,7 @@ describe("weekly chart", () => {
 
 test.each([
   ["Open: 29", { state: "open" }],
-  ["+3 older open", { reportedBefore: "2025-01-06" }],
+  ["+3 from earlier", { reportedBefore: "2025-01-06" }],
   ["4 overdue", { overdue: true }],
   ["3 not closed in time", { onTime: false }],
   ["Bay 1, Yard: 9", { zone: "zone-1" }],

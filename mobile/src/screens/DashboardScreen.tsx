@@ -4,6 +4,7 @@ import Factory from "lucide-react-native/icons/factory";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { SetupPrompt } from "@/components/admin/SetupPrompt";
 import { DashboardFigures } from "@/components/dashboard/DashboardFigures";
 import { DashboardFilters } from "@/components/dashboard/DashboardFilters";
 import { DashboardSkeleton } from "@/components/dashboard/DashboardSkeleton";
@@ -15,10 +16,12 @@ import {
   ScreenLayout,
   TabHeader,
 } from "@/components/ui";
+import { useCurrentUser } from "@/hooks/use-current-user";
 import { useDashboard } from "@/hooks/use-dashboard";
 import { useErrorMessage } from "@/hooks/use-error-message";
 import { useFormat } from "@/hooks/use-format";
-import { useSyncStatus } from "@/hooks/use-sync-status";
+import { useIsOnline } from "@/hooks/use-is-online";
+import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { NetworkError } from "@/lib/api/errors";
 import { DEFAULT_RANGE } from "@/lib/dashboard/date-range";
 import type { DashboardFilter } from "@/lib/dashboard/types";
@@ -28,16 +31,11 @@ export function DashboardScreen() {
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
   const { formatDateTime, formatTimestamp } = useFormat();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
+  const isAdmin = useCurrentUser().roles.includes("admin");
   const [filter, setFilter] = useState<DashboardFilter>({ range: DEFAULT_RANGE });
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const { data: dashboard, asOf, error, isOffline, refetch } = useDashboard(filter);
-
-  async function refreshFigures() {
-    setIsRefreshing(true);
-    await refetch();
-    setIsRefreshing(false);
-  }
+  const { refreshing, onRefresh } = usePullToRefresh(refetch);
 
   function renderStaleBanner() {
     if (asOf === null || (isOnline && !isOffline)) return null;
@@ -46,10 +44,10 @@ export function DashboardScreen() {
       <InlineBanner
         variant="warning"
         message={t("refreshFailed", { time })}
-        action={{ label: t("common:actions.retry"), onPress: refreshFigures }}
+        action={{ label: t("common:actions.retry"), onPress: onRefresh }}
       />
     ) : (
-      <InlineBanner variant="warning" icon={CloudOff} message={t("offline", { time })} />
+      <InlineBanner variant="neutral" icon={CloudOff} message={t("offline", { time })} />
     );
   }
 
@@ -57,13 +55,17 @@ export function DashboardScreen() {
     if (!dashboard) {
       if (!error) return <DashboardSkeleton />;
       return error instanceof NetworkError ? (
-        <ErrorState icon={CloudOff} message={t("notSaved")} onRetry={refreshFigures} />
+        <ErrorState icon={CloudOff} message={t("notSaved")} onRetry={onRefresh} />
       ) : (
-        <ErrorState message={getErrorMessage(error)} onRetry={refreshFigures} />
+        <ErrorState message={getErrorMessage(error)} onRetry={onRefresh} />
       );
     }
     if (dashboard.byPlant.length === 0) {
-      return <EmptyListMessage icon={Factory} message={t("noPlants")} />;
+      return isAdmin ? (
+        <SetupPrompt />
+      ) : (
+        <EmptyListMessage icon={Factory} message={t("noPlants")} />
+      );
     }
     return (
       <DashboardFigures
@@ -80,14 +82,14 @@ export function DashboardScreen() {
       header={
         <TabHeader
           title={t("title")}
-          eyebrow={t("common:time.asOf", { time: asOf ? formatTimestamp(asOf) : "…" })}
+          eyebrow={asOf ? t("common:time.asOf", { time: formatTimestamp(asOf) }) : t("notLoaded")}
           trailing={<SyncBadge />}
         >
           <DashboardFilters filter={filter} onChange={setFilter} />
         </TabHeader>
       }
-      refreshing={isRefreshing}
-      onRefresh={refreshFigures}
+      refreshing={refreshing}
+      onRefresh={onRefresh}
     >
       {renderStaleBanner()}
       {renderContent()}

@@ -1,14 +1,12 @@
+import ChartColumn from "lucide-react-native/icons/chart-column";
 import { useTranslation } from "react-i18next";
 
+import { EmptyListMessage } from "@/components/ui";
 import type { Dashboard, OpenHazardList } from "@/lib/dashboard/types";
-import { isWeakControl } from "@/lib/resolving/controls";
-import { colors } from "@/theme";
 
-import { BarListCard } from "./BarListCard";
 import { OpenByRiskCard } from "./OpenByRiskCard";
-import { PerformanceCard } from "./PerformanceCard";
+import { PeriodCards } from "./PeriodCards";
 import { SummaryCards } from "./SummaryCards";
-import { WeeklyChartCard } from "./WeeklyChartCard";
 
 interface DashboardFiguresProps {
   dashboard: Dashboard;
@@ -16,97 +14,20 @@ interface DashboardFiguresProps {
 }
 
 export function DashboardFigures({ dashboard, openList }: DashboardFiguresProps) {
-  const { t } = useTranslation(["dashboard", "common"]);
-  const hasSeveralPlants = dashboard.byPlant.length > 1;
+  const { t } = useTranslation("dashboard");
+  const { identifiedCount, closureCount, ackCompliance, slaCompliance } = dashboard;
+  const isPeriodEmpty =
+    identifiedCount + closureCount + ackCompliance.dueCount + slaCompliance.dueCount === 0;
 
   return (
     <>
       <SummaryCards dashboard={dashboard} openList={openList} />
       <OpenByRiskCard figures={dashboard.openByRisk} openList={openList} />
-      <WeeklyChartCard
-        testID="identified-vs-closed"
-        title={t("weekly.identifiedVsClosed")}
-        weeks={dashboard.weeks}
-        seriesNames={["identified", "closed"]}
-        openList={openList}
-      />
-      <BarListCard
-        testID="recurring-zones"
-        title={t("bars.recurringZones")}
-        emptyMessage={t("bars.noRecurringZones")}
-        bars={dashboard.recurringZones.map(
-          ({ zoneId, name, plantName, category, count, filter }) => ({
-            key: `${zoneId}-${category}`,
-            label: name,
-            detail: [
-              t(`common:category.${category}`),
-              ...(hasSeveralPlants ? [plantName] : []),
-            ].join(" · "),
-            count,
-            filter,
-          }),
-        )}
-        openList={openList}
-      />
-      <PerformanceCard dashboard={dashboard} openList={openList} />
-      <WeeklyChartCard
-        testID="weekly-trend"
-        title={t("weekly.trend")}
-        weeks={dashboard.weeks}
-        seriesNames={["identified", "highRisk"]}
-        openList={openList}
-      />
-      <BarListCard
-        testID="by-category"
-        title={t("bars.byCategory")}
-        emptyMessage={t("noHazards")}
-        bars={dashboard.byCategory.map(({ category, count, filter }) => ({
-          key: category,
-          label: t(`common:category.${category}`),
-          count,
-          filter,
-        }))}
-        openList={openList}
-      />
-      <BarListCard
-        testID="by-zone"
-        title={t("bars.byZone")}
-        emptyMessage={t("noHazards")}
-        bars={dashboard.byZone.map(({ zoneId, name, areaName, plantName, count, filter }) => ({
-          key: zoneId,
-          label: name,
-          detail: hasSeveralPlants ? plantName : areaName,
-          count,
-          filter,
-        }))}
-        openList={openList}
-      />
-      <BarListCard
-        testID="by-plant"
-        title={t("bars.byPlant")}
-        emptyMessage={t("noHazards")}
-        bars={dashboard.byPlant.map(({ plantId, name, count, filter }) => ({
-          key: plantId,
-          label: name,
-          count,
-          filter,
-        }))}
-        openList={openList}
-      />
-      <BarListCard
-        testID="by-control-type"
-        title={t("bars.byControlType")}
-        subtitle={t("bars.controlTypeOrder")}
-        emptyMessage={t("bars.noControlTypes")}
-        bars={dashboard.byControlType.map(({ controlType, count, filter }) => ({
-          key: controlType,
-          label: t(`common:controlType.${controlType}`),
-          color: isWeakControl(controlType) ? colors.warningSolid : colors.successSolid,
-          count,
-          filter,
-        }))}
-        openList={openList}
-      />
+      {isPeriodEmpty ? (
+        <EmptyListMessage icon={ChartColumn} message={t("noHazards")} />
+      ) : (
+        <PeriodCards dashboard={dashboard} openList={openList} />
+      )}
     </>
   );
 }

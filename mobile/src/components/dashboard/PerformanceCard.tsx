@@ -9,6 +9,7 @@ import type { Compliance, Dashboard, OpenHazardList } from "@/lib/dashboard/type
 import { DashboardCard } from "./DashboardCard";
 import { FigureLink } from "./FigureLink";
 import { PerformanceRow } from "./PerformanceRow";
+import { useComplianceLabel } from "./use-compliance-label";
 import { useRangeLabel } from "./use-range-label";
 
 interface PerformanceCardProps {
@@ -20,6 +21,7 @@ export function PerformanceCard({ dashboard, openList }: PerformanceCardProps) {
   const { t } = useTranslation("dashboard");
   const { formatDuration, formatNumber, formatPercent } = useFormat();
   const getRangeLabel = useRangeLabel();
+  const getComplianceLabel = useComplianceLabel();
   const { previous } = dashboard;
   const openClosedList = () => openList(t("performance.closures"), dashboard.closureFilter);
 
@@ -34,14 +36,7 @@ export function PerformanceCard({ dashboard, openList }: PerformanceCardProps) {
       <View>
         <PerformanceRow
           label={label}
-          detail={
-            compliance.dueCount === 0
-              ? t("summary.noneDue")
-              : t("summary.onTime", {
-                  onTime: formatNumber(compliance.onTimeCount),
-                  due: formatNumber(compliance.dueCount),
-                })
-          }
+          detail={getComplianceLabel(compliance)}
           value={compliance.compliancePercent}
           previousValue={previousPercent}
           formatValue={(percent) => formatPercent(percent, 1)}
@@ -79,6 +74,7 @@ export function PerformanceCard({ dashboard, openList }: PerformanceCardProps) {
       <Divider />
       <PerformanceRow
         label={t("performance.closures")}
+        detail={t("performance.closuresDetail")}
         value={dashboard.closureCount}
         previousValue={previous.closureCount}
         formatValue={formatNumber}

@@ -3,18 +3,13 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Divider, SurfaceCard, ThemedText, Touchable } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
-import type { Compliance, Dashboard, OpenHazardList } from "@/lib/dashboard/types";
-import { colors, sizes, spacing } from "@/theme";
+import type { Dashboard, OpenHazardList } from "@/lib/dashboard/types";
+import { sizes, spacing } from "@/theme";
 
+import { ComplianceRing } from "./ComplianceRing";
 import { FigureLink } from "./FigureLink";
-import { ProgressRing } from "./ProgressRing";
 
 const CARD_MIN_WIDTH = 136;
-
-function getComplianceColor(percent: number): string {
-  if (percent >= 80) return colors.successSolid;
-  return percent >= 60 ? colors.warningSolid : colors.dangerSolid;
-}
 
 function CountRow({
   label,
@@ -33,46 +28,6 @@ function CountRow({
       </ThemedText>
       <ThemedText variant={count < 1000 ? "display" : "heading"} tabular>
         {value}
-      </ThemedText>
-    </Touchable>
-  );
-}
-
-function ComplianceRing({
-  compliance,
-  openList,
-}: {
-  compliance: Compliance;
-  openList: OpenHazardList;
-}) {
-  const { t } = useTranslation("dashboard");
-  const { formatNumber, formatPercent } = useFormat();
-  const percent = compliance.compliancePercent;
-  const value = percent === null ? "–" : formatPercent(percent, 1);
-  const fraction =
-    percent === null
-      ? t("summary.noneDue")
-      : t("summary.onTime", {
-          onTime: formatNumber(compliance.onTimeCount),
-          due: formatNumber(compliance.dueCount),
-        });
-
-  return (
-    <Touchable
-      aria-label={`${t("summary.slaCompliance")}: ${percent === null ? "" : `${value}, `}${fraction}`}
-      onPress={() => openList(t("lists.due"), compliance.dueFilter)}
-      style={styles.compliance}
-    >
-      <ProgressRing fraction={(percent ?? 0) / 100} color={getComplianceColor(percent ?? 0)}>
-        <ThemedText variant="sectionTitle" tabular maxFontSizeMultiplier={1.3}>
-          {value}
-        </ThemedText>
-      </ProgressRing>
-      <ThemedText variant="label" align="center" style={styles.complianceTitle}>
-        {t("summary.slaCompliance")}
-      </ThemedText>
-      <ThemedText variant="metadata" color="textMuted" align="center">
-        {fraction}
       </ThemedText>
     </Touchable>
   );
@@ -141,11 +96,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
   },
   complianceCard: { paddingHorizontal: spacing.md },
-  compliance: {
-    flexGrow: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    paddingVertical: spacing.md,
-  },
-  complianceTitle: { marginTop: spacing.xs },
 });

@@ -64,11 +64,17 @@ function WeeklyLinesCard({ title, weeks, seriesNames, openList, testID }: Weekly
   const getRangeLabel = useRangeLabel();
   const [selectedDate, setSelectedDate] = useState<string>();
 
-  const selectedWeek = weeks.find((week) => week.from === selectedDate) ?? weeks.at(-1);
+  // A week that has only just begun is usually empty, so the latest one with a count is preferred.
+  const selectedWeek =
+    weeks.find((week) => week.from === selectedDate) ??
+    weeks.findLast((week) => seriesNames.some((name) => week[`${name}Count`] > 0)) ??
+    weeks.at(-1);
   if (!selectedWeek) return null;
   const selectedIndex = weeks.indexOf(selectedWeek);
   const selectWeek = (index: number) => setSelectedDate(weeks[index]?.from);
-  const weekLabel = getRangeLabel(selectedWeek);
+  const rangeLabel = getRangeLabel(selectedWeek);
+  const weekLabel =
+    selectedWeek.from === selectedWeek.to ? t("weekly.weekOf", { date: rangeLabel }) : rangeLabel;
 
   const lines = seriesNames.map((name) => ({
     name,

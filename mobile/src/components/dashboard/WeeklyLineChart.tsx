@@ -12,7 +12,8 @@ const PLOT_HEIGHT = 112;
 /** gifted-charts draws the maximum this far below its top edge. */
 const PLOT_TOP = 10;
 const EDGE_INSET = 6;
-const AXIS_DIGIT_WIDTH = 8;
+const AXIS_DIGIT_WIDTH = 9;
+const AXIS_PADDING = 14;
 const MAX_MARKED_POINT_COUNT = 6;
 const MAX_THICK_LINE_POINT_COUNT = 30;
 
@@ -37,13 +38,14 @@ export function WeeklyLineChart({
   const [width, setWidth] = useState(0);
 
   const maximum = computeAxisMaximum(Math.max(...lines.flatMap((line) => line.values)));
-  const axisWidth = (String(maximum).length + 1) * AXIS_DIGIT_WIDTH;
+  const axisWidth = String(maximum).length * AXIS_DIGIT_WIDTH + AXIS_PADDING;
   const plotWidth = width - axisWidth;
   const lastIndex = dates.length - 1;
   const pointSpacing = (plotWidth - 2 * EDGE_INSET) / lastIndex;
 
   function selectNearestWeek(x: number) {
-    onSelect(Math.min(Math.max(Math.round((x - EDGE_INSET) / pointSpacing), 0), lastIndex));
+    const index = Math.round((x - axisWidth - EDGE_INSET) / pointSpacing);
+    onSelect(Math.min(Math.max(index, 0), lastIndex));
   }
 
   return (
@@ -98,7 +100,7 @@ export function WeeklyLineChart({
             <View
               onStartShouldSetResponder={() => true}
               onResponderRelease={(event) => selectNearestWeek(event.nativeEvent.locationX)}
-              style={[StyleSheet.absoluteFill, { left: axisWidth }]}
+              style={StyleSheet.absoluteFill}
             />
           </>
         ) : null}
