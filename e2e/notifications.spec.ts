@@ -2,6 +2,7 @@ import { listEmails, listPushes, runSlaJob } from "./support/api";
 import type { Device } from "./support/device";
 import { expect, test } from "./support/fixtures";
 import { createAssignedHazard, reportHazard } from "./support/hazards";
+import { openHazard } from "./support/resolving";
 
 const HOUR_MS = 3_600_000;
 
@@ -9,9 +10,7 @@ function getRow(device: Device, name: RegExp) {
   return device.page.getByRole("button", { name });
 }
 
-test("acceptance check 5: a High report alerts the zone's in-charges and is due in 2 h", async ({
-  site,
-}) => {
+test("check 5: a High report alerts the zone's in-charges and is due in 2 h", async ({ site }) => {
   const hazard = await reportHazard(site, { risk: "High" });
 
   for (const inCharge of [site.users.assignee, site.users.secondAssignee]) {
@@ -22,10 +21,7 @@ test("acceptance check 5: a High report alerts the zone's in-charges and is due 
   expect(Date.parse(hazard.ackDueAt) - Date.parse(hazard.reportedAt)).toBe(2 * HOUR_MS);
 });
 
-test("acceptance check 6: the assignee is notified of a reviewed hazard", async ({
-  site,
-  openDevice,
-}) => {
+test("check 6: the assignee is notified of a reviewed hazard", async ({ site, openDevice }) => {
   const device = await openDevice(site.users.assignee);
   await device.openTab("Notifications");
   await expect(device.page.getByText("No notifications yet")).toBeVisible();
@@ -36,9 +32,7 @@ test("acceptance check 6: the assignee is notified of a reviewed hazard", async 
   await expect(device.page.getByRole("button", { name: "Acknowledge", exact: true })).toBeVisible();
 });
 
-test("acceptance check 10: the third Safety hazard in a zone is flagged recurring", async ({
-  site,
-}) => {
+test("check 10: the third Safety hazard in a zone is flagged recurring", async ({ site }) => {
   const flags = [];
 
   for (const daysAgo of [89, 30, 0]) {
@@ -75,6 +69,19 @@ test("an open list shows a change made on another device", async ({ site, openDe
   await assignee.page.getByRole("button", { name: "Acknowledge", exact: true }).click();
 
   await expect(hazardRow).toContainText("Acknowledged");
+});
+
+test("opening a hazard from My Items marks its notifications read", async ({
+  site,
+  openDevice,
+}) => {
+  const hazard = await createAssignedHazard(site, { risk: "High" });
+  const device = await openDevice(site.users.assignee);
+  await expect(device.getTab("Notifications")).toContainText("2");
+
+  await openHazard(device, hazard);
+
+  await expect(device.getTab("Notifications")).toHaveText("Notifications");
 });
 
 test("a tapped push opens its hazard", async ({ site, openDevice }) => {

@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useLiveUpdates } from "@/hooks/use-live-updates";
+import { useMarkOpenHazardRead } from "@/hooks/use-mark-open-hazard-read";
 import { useNotificationTaps } from "@/hooks/use-notification-taps";
 import { useRefreshNotifications, useUnreadCount } from "@/hooks/use-notifications";
 import { usePushRegistration } from "@/hooks/use-push-registration";
@@ -28,6 +29,7 @@ function useRefreshOnLanguageChange(): void {
 export function AlertsProvider() {
   usePushRegistration();
   useNotificationTaps();
+  useMarkOpenHazardRead();
   useLiveUpdates();
   useAppIconBadge();
   useRefreshOnLanguageChange();

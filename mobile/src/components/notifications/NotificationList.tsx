@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import Bell from "lucide-react-native/icons/bell";
 import CloudOff from "lucide-react-native/icons/cloud-off";
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -9,6 +9,7 @@ import { EmptyListMessage, ErrorState, InlineBanner, SectionLabel } from "@/comp
 import { useErrorMessage } from "@/hooks/use-error-message";
 import { useFormat } from "@/hooks/use-format";
 import type { NotificationFeed } from "@/hooks/use-notifications";
+import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { type FeedRow, groupByDay } from "@/lib/notifications/day-groups";
 import type { NotificationItem } from "@/lib/notifications/types";
 import { spacing } from "@/theme";
@@ -27,14 +28,8 @@ export function NotificationList({ feed, onOpen, onOpenReport }: NotificationLis
   const { t } = useTranslation("notifications");
   const format = useFormat();
   const getErrorMessage = useErrorMessage();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(feed.refresh);
   const rows = useMemo(() => groupByDay(feed.notifications ?? []), [feed.notifications]);
-
-  async function refreshFeed(): Promise<void> {
-    setIsRefreshing(true);
-    await feed.refresh();
-    setIsRefreshing(false);
-  }
 
   function renderRow({ item }: { item: FeedRow }) {
     if (item.kind === "notification")
@@ -85,8 +80,7 @@ export function NotificationList({ feed, onOpen, onOpenReport }: NotificationLis
       // A new notification must appear at the top, not above the visible part of the list.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
-      refreshing={isRefreshing}
-      onRefresh={() => void refreshFeed()}
+      {...refreshProps}
       onEndReached={feed.hasMore ? feed.loadMore : undefined}
       ListHeaderComponent={
         <View style={styles.banners}>
