@@ -14,7 +14,7 @@ import { useCooldown } from "@/hooks/use-cooldown";
 import { ApiError } from "@/lib/api/errors";
 import { SIGN_IN_CODE_LENGTH } from "@/lib/auth/sign-in-schema";
 import type { RootScreenProps } from "@/navigation/types";
-import { spacing } from "@/theme";
+import { sizes, spacing } from "@/theme";
 
 const RESEND_COOLDOWN_SECONDS = 30;
 
@@ -94,18 +94,21 @@ export function VerifyCodeScreen({
           loading={verification.isPending}
           onPress={submitCode}
         />
-        <LabeledButton
-          label={
-            remainingSeconds > 0
-              ? t("verify.resendIn", { seconds: remainingSeconds })
-              : t("verify.resend")
-          }
-          variant="inverse"
-          size="medium"
-          disabled={remainingSeconds > 0}
-          loading={resend.isPending}
-          onPress={() => resend.mutate()}
-        />
+        {remainingSeconds > 0 ? (
+          <View style={styles.cooldown}>
+            <ThemedText variant="supporting" color="textInverseSecondary" align="center">
+              {t("verify.resendIn", { seconds: remainingSeconds })}
+            </ThemedText>
+          </View>
+        ) : (
+          <LabeledButton
+            label={t("verify.resend")}
+            variant="inverse"
+            size="medium"
+            loading={resend.isPending}
+            onPress={() => resend.mutate()}
+          />
+        )}
         {resend.error ? <AuthErrorBanner error={resend.error} onRetry={resend.mutate} /> : null}
       </AuthCard>
     </AuthLayout>
@@ -114,4 +117,5 @@ export function VerifyCodeScreen({
 
 const styles = StyleSheet.create({
   intro: { gap: spacing.sm },
+  cooldown: { minHeight: sizes.touchTarget, justifyContent: "center" },
 });

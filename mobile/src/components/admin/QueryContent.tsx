@@ -1,9 +1,10 @@
+import Lock from "lucide-react-native/icons/lock";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ErrorState, InlineBanner, SkeletonList } from "@/components/ui";
-import { useAdminErrorMessage } from "@/hooks/use-admin-error-message";
+import { EmptyListMessage, ErrorState, InlineBanner, SkeletonList } from "@/components/ui";
+import { getErrorCode, useAdminErrorMessage } from "@/hooks/use-admin-error-message";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 import { NetworkError } from "@/lib/api/errors";
 
@@ -35,6 +36,9 @@ export function QueryContent<Data>({ query, children }: QueryContentProps<Data>)
           onRetry={retry}
         />
       );
+    }
+    if (query.error && getErrorCode(query.error) === "forbidden") {
+      return <EmptyListMessage icon={Lock} variant="neutral" message={t("errors.forbidden")} />;
     }
     return query.error ? (
       <ErrorState message={getErrorMessage(query.error)} onRetry={retry} />

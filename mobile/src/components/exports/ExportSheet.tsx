@@ -43,8 +43,8 @@ export function ExportSheet({ title, options, onClose }: ExportSheetProps) {
                   <ActivityIndicator color={colors.primary700} aria-label={t("preparing")} />
                 ) : undefined
               }
-              disabled={isPending}
-              onPress={() => mutate(request, { onSuccess: onClose })}
+              disabled={isPending && !isDownloading}
+              onPress={isDownloading ? undefined : () => mutate(request, { onSuccess: onClose })}
             />
           );
         })}
