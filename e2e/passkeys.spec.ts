@@ -3,18 +3,7 @@ import { expect, test } from "./support/fixtures";
 
 async function addPasskey(device: Device): Promise<void> {
   const { page } = device;
-  const session = await page.context().newCDPSession(page);
-  await session.send("WebAuthn.enable");
-  await session.send("WebAuthn.addVirtualAuthenticator", {
-    options: {
-      protocol: "ctap2",
-      transport: "internal",
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
-
+  await device.addAuthenticator();
   await device.openTab("Profile");
   await page.getByRole("button", { name: "Passkeys" }).click();
   await page.getByRole("button", { name: "Add a passkey" }).click();

@@ -37,6 +37,21 @@ export class Device {
     await this.page.goto(APP_URL);
   }
 
+  /** Gives the phone a screen lock that can create and use passkeys. */
+  async addAuthenticator(): Promise<void> {
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send("WebAuthn.enable");
+    await session.send("WebAuthn.addVirtualAuthenticator", {
+      options: {
+        protocol: "ctap2",
+        transport: "internal",
+        hasResidentKey: true,
+        hasUserVerification: true,
+        isUserVerified: true,
+      },
+    });
+  }
+
   /** Presses a Camera or Gallery button and picks photoCount generated pictures. */
   async attachPhotos(button: Locator, photoCount = 1): Promise<void> {
     const [chooser] = await Promise.all([this.page.waitForEvent("filechooser"), button.click()]);
