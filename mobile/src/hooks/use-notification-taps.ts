@@ -7,7 +7,11 @@ import { navigationRef } from "@/navigation/navigation-ref";
 import { useMarkRead } from "./use-notifications";
 import { useServices } from "./use-services";
 
-const tapDataSchema = z.object({ notificationId: z.string(), hazardId: z.string().nullish() });
+// The schema is built on a tap, so that a launch does not wait for zod to load.
+function parseTapData(data: Record<string, unknown>) {
+  const schema = z.object({ notificationId: z.string(), hazardId: z.string().nullish() });
+  return schema.safeParse(data).data;
+}
 
 function subscribeToNavigation(listener: () => void): () => void {
   const removers = [
@@ -31,7 +35,7 @@ export function useNotificationTaps(): void {
   const isNavigationReady = useSyncExternalStore(subscribeToNavigation, canOpenHazard);
 
   const handleTap = useEffectEvent((data: Record<string, unknown>) => {
-    const tap = tapDataSchema.safeParse(data).data;
+    const tap = parseTapData(data);
     if (tap) void markRead(tap.notificationId);
     if (tap?.hazardId)
       navigationRef.dispatch(StackActions.push("HazardDetail", { hazardId: tap.hazardId }));

@@ -33,6 +33,18 @@ test("a failing transaction does not roll back an overlapping one", async () => 
   expect(await listKeys(database)).toEqual(["committed"]);
 });
 
+test("a read goes before an idle write that was queued earlier", async () => {
+  const database = await openTestDatabase();
+
+  const [, , keys] = await Promise.all([
+    database.write((executor) => writeDraft(executor, "running", 1)),
+    database.writeWhenIdle((executor) => writeDraft(executor, "idle", 2)),
+    listKeys(database),
+  ]);
+
+  expect(keys).toEqual(["running"]);
+});
+
 test("a draft survives the app being killed", async () => {
   const opener = createTestDatabaseOpener();
   const draft = { description: "Oil by the", photoIds: ["photo-1"] };

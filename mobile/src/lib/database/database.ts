@@ -11,6 +11,8 @@ export type Executor = BaseSQLiteDatabase<"async", SqliteRemoteResult>;
 
 /** Keeps a multi-row statement below SQLite's limit of 32,766 parameters. */
 const ROWS_PER_STATEMENT = 250;
+/** The mutex serves higher priorities first; its default is 0. */
+const LOW_PRIORITY = -1;
 
 export function splitIntoChunks<Row>(rows: Row[]): Row[][] {
   return Array.from({ length: Math.ceil(rows.length / ROWS_PER_STATEMENT) }, (_value, index) =>
@@ -55,8 +57,13 @@ export class Database {
     return this.mutex.runExclusive(() => this.executor.transaction(runQueries));
   }
 
+  /** As `write`, but every waiting `read` and `write` goes first. */
+  writeWhenIdle<Result>(runQueries: (executor: Executor) => Promise<Result>): Promise<Result> {
+    return this.mutex.runExclusive(() => this.executor.transaction(runQueries), LOW_PRIORITY);
+  }
+
   close(): Promise<void> {
-    return this.mutex.runExclusive(() => this.connection.close());
+    return this.mutex.runExclusive(() => this.connection.close(), LOW_PRIORITY);
   }
 
   private async applyMigrations(): Promise<void> {

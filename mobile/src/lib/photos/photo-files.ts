@@ -20,7 +20,8 @@ export function getPhotoPath(context: SyncContext, photoId: string, size: PhotoS
 /** Call it before writing the file, so that eviction knows every file, even after a crash. */
 async function registerFile(context: SyncContext, photoId: string, size: PhotoSize) {
   const path = getPhotoPath(context, photoId, size);
-  await context.database.write(async (executor) => {
+  // A list downloads a screenful of thumbnails at once, and the next tap must not wait for them.
+  await context.database.writeWhenIdle(async (executor) => {
     // A new row gets the highest rowid, which orders the files by age.
     await executor.delete(photoFiles).where(eq(photoFiles.path, path));
     await executor.insert(photoFiles).values({ path, photoId, size });
