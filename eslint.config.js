@@ -28,6 +28,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Playwright reads a fixture's dependencies from its destructured first parameter.
+    files: ["e2e/**/*.ts", "benchmarks/**/*.ts"],
+    rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ["mobile/**/*.{ts,tsx}"],
     ignores: TEST_FILES,
     rules: {
