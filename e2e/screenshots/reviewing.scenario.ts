@@ -97,6 +97,9 @@ test("an HOD's escalations and a list from the dashboard", async ({ openDevice }
   await device.openTab("My Items");
   await expect(getRows(device).first()).toBeVisible();
   await captureScreenVariants(device, "my-items/escalations");
+  await openRow(device, "Rusty flange");
+  await captureScreenVariants(device, "hazard-detail/escalated");
+  await goBack(device);
 
   await device.openTab("Dashboard");
   const restoreList = await failRequests(device, "/hazards?");
