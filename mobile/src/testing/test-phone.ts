@@ -79,8 +79,8 @@ export class TestPhone {
     await this.manager.waitUntilIdle();
   }
 
-  submit(submission: ChangeSubmission): Promise<void> {
-    return submitChange(this.session, submission);
+  async submit(submission: ChangeSubmission): Promise<void> {
+    await submitChange(this.session, submission);
   }
 
   attachPhoto(): Promise<string> {
