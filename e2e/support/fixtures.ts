@@ -12,7 +12,7 @@ import { createSite, type Site } from "./site";
 
 export { expect } from "@playwright/test";
 
-const PHONE_OPTIONS: BrowserContextOptions = {
+export const PHONE_OPTIONS: BrowserContextOptions = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,
   locale: "en-GB",

@@ -8,7 +8,7 @@ import sirv from "sirv";
 import { CACHE_DIRECTORY, DEV_MOBILE_DIRECTORY } from "../../dev/scripts/paths";
 import { API_URL, APP_PORT } from "./addresses";
 
-const outputDirectory = path.join(CACHE_DIRECTORY, "e2e-preview");
+const outputDirectory = path.join(CACHE_DIRECTORY, `preview-${APP_PORT}`);
 
 execFileSync("npx", ["expo", "export", "--platform", "web", "--output-dir", outputDirectory], {
   cwd: DEV_MOBILE_DIRECTORY,
