@@ -22,8 +22,6 @@ application = ProtocolTypeRouter(
     }
 )
 
-# Keep the loaded modules out of garbage collections, and collect less often: a page of hazards
-# allocates thousands of containers, none of them in a cycle.
+# Load the views now, and keep every module out of later garbage collections.
 import_module(settings.ROOT_URLCONF)
 gc.freeze()
-gc.set_threshold(20_000)

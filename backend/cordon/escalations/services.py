@@ -7,12 +7,13 @@ from django.db import connection, transaction
 from django.utils import timezone
 
 from cordon.common.bulk import copy_rows, encode_json
+from cordon.common.lookups import IdIn
 from cordon.escalations.models import SlaJobStatus
 from cordon.escalations.recipients import RecipientDirectory
 from cordon.escalations.thresholds import LEVEL_BY_STAGE, Crossing, advance_timers
 from cordon.hazards.change_counter import INCREMENT_COUNTER_SQL
 from cordon.hazards.choices import EventType, TimerStage
-from cordon.hazards.models import Event, Hazard
+from cordon.hazards.models import Escalation, Event, Hazard
 from cordon.notifications.models import NotificationType
 from cordon.notifications.services import NotificationDraft, create_notifications
 from cordon.notifications.sockets import broadcast_change
@@ -125,22 +126,19 @@ def notify_crossings(crossings: Sequence[Crossing], directory: RecipientDirector
             )
             for user_id in recipients.user_ids
         ]
-        grants |= {(hazard.id, user_id) for user_id in recipients.escalated_to_ids}
+        grants |= {(hazard.id, hazard.plant_id, user_id) for user_id in recipients.escalated_to_ids}
 
     create_notifications(drafts)
     grant_access(grants)
 
 
-def grant_access(grants: set[tuple[UUID, UUID]]) -> None:
-    """Let each (hazard id, user id) pair's user open that hazard, whatever their plants."""
-    grant_model = Hazard.escalated_to.through
-    existing = grant_model.objects.filter(hazard_id__in={hazard_id for hazard_id, _ in grants})
-    new_grants = grants - set(existing.values_list("hazard_id", "user_id"))
-    copy_rows(
-        grant_model,
-        [{"hazard_id": hazard_id, "user_id": user_id} for hazard_id, user_id in new_grants],
-    )
-    broadcast_change(user_ids={user_id for _, user_id in grants})
+def grant_access(grants: set[tuple[UUID, UUID, UUID]]) -> None:
+    """Store an Escalation for each (hazard id, plant id, user id) that has none."""
+    columns = ("hazard_id", "plant_id", "user_id")
+    existing = Escalation.objects.filter(IdIn("hazard_id", {id_ for id_, _, _ in grants}))
+    new_grants = grants - set(existing.values_list(*columns))
+    copy_rows(Escalation, [dict(zip(columns, grant, strict=True)) for grant in new_grants])
+    broadcast_change(user_ids={user_id for _, _, user_id in grants})
 
 
 def build_params(crossing: Crossing) -> dict[str, str]:

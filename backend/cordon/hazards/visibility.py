@@ -10,7 +10,7 @@ from cordon.accounts.models import Role, User
 from cordon.common.compiled_queries import CompiledQuery, Parameter
 from cordon.common.lookups import IdIn
 from cordon.hazards.choices import Category
-from cordon.hazards.models import Hazard
+from cordon.hazards.models import Escalation, Hazard
 from cordon.locations.models import Plant, Zone
 
 PLANT_WIDE_ROLES = (Role.EHS, Role.HOD, Role.MANAGEMENT)
@@ -26,8 +26,8 @@ GRANTED_IDS_QUERY = CompiledQuery(
     Hazard.past_assignees.through.objects.filter(IS_OF_USER)
     .values_list("hazard_id")
     .union(
-        Hazard.escalated_to.through.objects.filter(IS_OF_USER)
-        .exclude(IdIn("hazard__plant_id", Parameter("visible_plant_ids")))
+        Escalation.objects.filter(IS_OF_USER)
+        .exclude(IdIn("plant_id", Parameter("visible_plant_ids")))
         .values_list("hazard_id")
     )
 )
@@ -70,6 +70,12 @@ class Scope:
         if user.has_role(Role.ADMIN):
             condition |= Q(admin_may_validate=True)
         return Hazard.objects.filter(condition)
+
+    def filter_visible_hazards_in(self, plant_ids: frozenset[UUID]) -> QuerySet[Hazard]:
+        """For a plant-wide role the plant alone decides, which the covering indexes can answer."""
+        sees_all = self.user.has_role(*PLANT_WIDE_ROLES) and plant_ids <= self.plant_ids
+        hazards = Hazard.objects.all() if sees_all else self.filter_visible_hazards()
+        return hazards.filter(plant_id__in=plant_ids)
 
     def filter_summarized_hazards(self) -> QuerySet[Hazard]:
         """Return the hazards whose anonymous summary the user may see and confirm."""

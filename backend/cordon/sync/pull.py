@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Q
+from django.db.models import Count, F, Q, Window
 from django.utils import timezone
 
 from cordon.accounts.models import User
@@ -18,6 +18,8 @@ from cordon.sync.cursor import LAST_HAZARD_ID, Cursor, compute_fingerprint
 
 PAGE_SIZE = 200
 FINISHED_HAZARD_RETENTION = timedelta(days=90)
+# "+ 0" hides the order from the planner, which would walk the whole history along its index.
+COMMIT_ORDER = (F("change_sequence") + 0, "id")
 
 
 def pull_changes(*, user: User, since: str | None) -> dict[str, Any]:
@@ -41,14 +43,16 @@ def pull_changes(*, user: User, since: str | None) -> dict[str, Any]:
         visible_hazards = scope.filter_visible_hazards()
         changed_hazards = visible_hazards.filter(
             _build_range_condition(start, end), _build_retention_condition(start, now)
-        ).order_by("change_sequence", "id")
-        positions = list(changed_hazards.values_list("change_sequence", "id")[: PAGE_SIZE + 1])
-        rows = serialize_hazards((hazard_id for _, hazard_id in positions[:PAGE_SIZE]), scope)
-        if len(positions) > PAGE_SIZE:
+        ).order_by(*COMMIT_ORDER)
+        page = list(
+            changed_hazards.values_list("change_sequence", "id", Window(Count("*")))[:PAGE_SIZE]
+        )
+        rows = serialize_hazards((hazard_id for _, hazard_id, _ in page), scope)
+        remaining_count = page[0][-1] - len(page) if page else 0
+        if remaining_count:
             # Not the last row's revision: that hazard may have changed again since it was selected.
-            change_sequence, hazard_id = positions[PAGE_SIZE - 1]
+            change_sequence, hazard_id, _ = page[-1]
             end = replace(end, change_sequence=change_sequence, hazard_id=hazard_id)
-            remaining_count = max(1, changed_hazards.count() - PAGE_SIZE)
         if scope.zone_ids and not is_full_pull:
             moved_hazards = Hazard.objects.filter(
                 _build_range_condition(start, end), previous_zone_id__in=scope.zone_ids

@@ -9,6 +9,7 @@ from django.db.models import Exists, F, OuterRef
 from django.db.models.functions import Left
 
 from cordon.accounts.models import Role, User
+from cordon.common.lookups import IdIn
 from cordon.hazards.conditions import IS_OPEN, NEWEST_FIRST
 from cordon.hazards.models import Confirmation
 from cordon.hazards.timers import get_sla_settings
@@ -96,7 +97,7 @@ def _get_users(
     )
     user_ids = {viewer.id, *staff_ids, *in_charge_ids}
     plant_ids_by_user_id = _group_pairs(
-        memberships.filter(user_id__in=user_ids).values_list("user_id", "plant_id")
+        memberships.filter(IdIn("user_id", user_ids)).values_list("user_id", "plant_id")
     )
     is_admin = viewer.has_role(Role.ADMIN)
     return [
@@ -109,7 +110,7 @@ def _get_users(
             "phone": (user.phone or None) if is_admin or user.id in in_charge_ids else None,
             "email": user.email if is_admin else None,
         }
-        for user in User.objects.filter(id__in=user_ids).order_by("name", "id")
+        for user in User.objects.filter(IdIn("id", user_ids)).order_by("name", "id")
     ]
 
 

@@ -1,5 +1,6 @@
 from cordon.hazards.models.change_counter import ChangeCounter
 from cordon.hazards.models.children import Action, Comment, Confirmation, Event, Photo
+from cordon.hazards.models.escalation import Escalation
 from cordon.hazards.models.hazard import Hazard, format_ref_no
 from cordon.hazards.models.sla_setting import SlaSetting
 
@@ -8,6 +9,7 @@ __all__ = [
     "ChangeCounter",
     "Comment",
     "Confirmation",
+    "Escalation",
     "Event",
     "Hazard",
     "Photo",

@@ -93,9 +93,6 @@ class Hazard(models.Model):
     close_stage = models.PositiveSmallIntegerField(choices=TimerStage, default=TimerStage.NONE)
     next_threshold_at = models.DateTimeField(null=True)
     escalation_level = models.PositiveSmallIntegerField(default=0)
-    escalated_to = models.ManyToManyField(
-        settings.AUTH_USER_MODEL, related_name="escalated_hazards"
-    )
 
     class Meta:
         indexes = [
@@ -117,6 +114,15 @@ class Hazard(models.Model):
                 fields=["id"],
                 condition=Q(admin_may_validate=True),
                 name="hazard_admin_may_validate",
+            ),
+            # With hazard_plant_open, these find the hazards of a first pull.
+            models.Index(
+                fields=["closed_at"], condition=Q(closed_at__isnull=False), name="hazard_closed"
+            ),
+            models.Index(
+                fields=["rejected_at"],
+                condition=Q(rejected_at__isnull=False),
+                name="hazard_rejected",
             ),
             # The dashboard reads only these covering indexes. Fixed-width columns come first,
             # because PostgreSQL locates them without reading the columns before them.

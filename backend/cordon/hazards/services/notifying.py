@@ -5,7 +5,7 @@ from uuid import UUID
 
 from cordon.accounts.models import Role, User
 from cordon.accounts.selectors import filter_active_admins
-from cordon.hazards.models import Hazard
+from cordon.hazards.models import Escalation, Hazard
 from cordon.hazards.services.context import ChangeContext
 from cordon.locations.selectors import get_in_charge_ids
 from cordon.notifications.models import NotificationType
@@ -48,7 +48,13 @@ def notify_high_risk(context: ChangeContext, hazard: Hazard) -> None:
     if not recipient_ids:
         recipient_ids = get_admin_ids() - actor_ids
         # An admin of another plant could not open the hazard otherwise.
-        hazard.escalated_to.add(*User.objects.filter(id__in=recipient_ids))
+        Escalation.objects.bulk_create(
+            [
+                Escalation(hazard=hazard, user_id=user_id, plant_id=hazard.plant_id)
+                for user_id in recipient_ids
+            ],
+            ignore_conflicts=True,
+        )
     _notify_active_users(context, hazard, NotificationType.HIGH_RISK, recipient_ids)
 
 

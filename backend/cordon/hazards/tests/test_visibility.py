@@ -8,7 +8,7 @@ from cordon.hazards.tests.site import Site, create_client
 
 def create_escalation_recipient(site, hazard):
     user = Site().create_user("hod")
-    hazard.escalated_to.add(user)
+    hazard.escalations.create(user=user, plant=hazard.plant)
     return user
 
 
@@ -67,3 +67,15 @@ def test_outsider_reaches_the_hazard_nowhere(site, hazard, outsider_name):
     access = get_access(site, OUTSIDERS[outsider_name](site), hazard)
 
     assert access == {"detail": 404, "photo": 404, "comment": 404, "listed": 0, "pulled": 0}
+
+
+@pytest.mark.parametrize("outsider_name", OUTSIDERS)
+def test_plant_filters_do_not_widen_the_scope(site, hazard, outsider_name):
+    client = create_client(OUTSIDERS[outsider_name](site))
+
+    counts = [
+        client.get("/hazards/count", query).json()["totalCount"]
+        for query in ({"plant": hazard.plant_id}, {"ownPlants": True})
+    ]
+
+    assert counts == [0, 0]
