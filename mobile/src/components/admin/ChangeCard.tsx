@@ -81,7 +81,7 @@ export function ChangeCard({ change, heading, footnote, onPress }: ChangeCardPro
             <FieldChangeLine key={fieldChange.field} change={fieldChange} />
           ))}
         {footnote ? (
-          <ThemedText variant="metadata" color="textMuted" tabular style={styles.footnote}>
+          <ThemedText variant="metadata" color="textMuted" style={styles.footnote}>
             {footnote}
           </ThemedText>
         ) : null}

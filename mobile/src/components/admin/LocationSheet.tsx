@@ -3,13 +3,13 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { SwitchRow } from "@/components/ui";
-import { useAdminForm } from "@/hooks/use-admin-form";
 import { useSaveLocation } from "@/hooks/use-admin-mutations";
 import { locationSchema, MAX_NAME_LENGTH } from "@/lib/admin/schemas";
 
 import { ControlledField } from "./ControlledField";
 import { DeleteButton } from "./DeleteButton";
 import { FormSheet } from "./FormSheet";
+import { useAdminForm } from "./use-admin-form";
 
 interface LocationSheetProps {
   kind: "area" | "zone";

@@ -13,7 +13,6 @@ import {
   SwitchRow,
 } from "@/components/ui";
 import { useAdminErrorMessage } from "@/hooks/use-admin-error-message";
-import { useAdminForm } from "@/hooks/use-admin-form";
 import { useSavePlant } from "@/hooks/use-admin-mutations";
 import { MAX_NAME_LENGTH, PLANT_TYPES, plantSchema } from "@/lib/admin/schemas";
 import { formatTimeZoneName } from "@/lib/admin/time-zones";
@@ -23,6 +22,7 @@ import { ControlledField } from "./ControlledField";
 import { DeleteButton } from "./DeleteButton";
 import { FormSheet } from "./FormSheet";
 import { TimeZoneSheet } from "./TimeZoneSheet";
+import { useAdminForm } from "./use-admin-form";
 
 interface PlantSheetProps {
   /** Absent for a new plant. */

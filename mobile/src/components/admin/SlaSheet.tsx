@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useAdminForm } from "@/hooks/use-admin-form";
 import { useSaveSlaSetting } from "@/hooks/use-admin-mutations";
 import { slaSettingSchema } from "@/lib/admin/schemas";
 import type { AdminSlaSetting } from "@/lib/admin/types";
 
 import { ControlledField } from "./ControlledField";
 import { FormSheet } from "./FormSheet";
+import { useAdminForm } from "./use-admin-form";
 
 const FIELD_NAMES = ["ackHours", "closeHours", "warnPercent"] as const;
 

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 
 import { ChipRow, FieldFrame, OptionRow, SelectableChip } from "@/components/ui";
 import { useAdminErrorMessage } from "@/hooks/use-admin-error-message";
-import { useAdminForm } from "@/hooks/use-admin-form";
 import { useSaveUser } from "@/hooks/use-admin-mutations";
 import { useAdminPlants } from "@/hooks/use-admin-queries";
 import { MAX_NAME_LENGTH, ROLES, userSchema } from "@/lib/admin/schemas";
@@ -14,6 +13,7 @@ import type { Role } from "@/lib/api/types";
 
 import { ControlledField } from "./ControlledField";
 import { FormSheet } from "./FormSheet";
+import { useAdminForm } from "./use-admin-form";
 
 interface UserSheetProps {
   /** Absent for a new user. */

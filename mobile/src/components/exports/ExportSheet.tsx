@@ -43,7 +43,7 @@ export function ExportSheet({ title, options, onClose }: ExportSheetProps) {
                   <ActivityIndicator color={colors.primary700} aria-label={t("preparing")} />
                 ) : undefined
               }
-              disabled={isPending && !isDownloading}
+              disabled={isDownloading ? false : isPending}
               onPress={isDownloading ? undefined : () => mutate(request, { onSuccess: onClose })}
             />
           );

@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 
 import { showToast } from "@/components/ui";
+import { getErrorCode } from "@/hooks/use-admin-error-message";
 import { ApiError } from "@/lib/api/errors";
-
-import { getErrorCode } from "./use-admin-error-message";
 
 // Only the server checks these formats, and it reports each one as `invalid_input`.
 const FORMAT_CODES_BY_FIELD: Record<string, string> = {
