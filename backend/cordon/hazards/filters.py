@@ -25,7 +25,6 @@ from cordon.hazards.visibility import Scope
 from cordon.locations.models import Plant
 
 LOOKUPS_BY_FILTER = {
-    "plant": "plant_id",
     "zone": "zone_id",
     "category": "category",
     "risk": "risk",
@@ -74,7 +73,7 @@ def filter_hazards(user: User, query_params: Any) -> QuerySet[Hazard]:
     scope = Scope(user)
     now = timezone.now()
     return (
-        scope.filter_visible_hazards()
+        _filter_scope(filters, scope)
         .filter(
             *_build_value_conditions(filters, scope),
             *_build_flag_conditions(filters, scope, now),
@@ -82,6 +81,14 @@ def filter_hazards(user: User, query_params: Any) -> QuerySet[Hazard]:
         )
         .order_by(*conditions.NEWEST_FIRST)
     )
+
+
+def _filter_scope(filters: dict[str, Any], scope: Scope) -> QuerySet[Hazard]:
+    if "plant" in filters:
+        return scope.filter_visible_hazards_in(frozenset({filters["plant"]}))
+    if filters.get("own_plants"):
+        return scope.filter_visible_hazards_in(scope.plant_ids)
+    return scope.filter_visible_hazards()
 
 
 def _build_value_conditions(filters: dict[str, Any], scope: Scope) -> Iterator[Q]:
