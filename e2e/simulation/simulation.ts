@@ -134,6 +134,10 @@ export class Simulation {
         }
       }
       await activeSync;
+      // Otherwise long bursts outrun the uploads, and no hazard gets the after photo to be closed.
+      if (random.drawBoolean(0.5)) {
+        await this.runUnlessKilled(device, () => device.session.engine.waitForUploads());
+      }
       // The failures of the last fifth stay unresolved, for the check that they are kept.
       if (this.startedChangeCount < this.changeCount * 0.8) {
         await this.runUnlessKilled(device, () => user.resolveFailure());
