@@ -3,7 +3,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, type ReactElement } from "react";
 
 import { queryKeys } from "@/hooks/query-keys";
-import { useSyncStatus } from "@/hooks/use-sync-status";
+import { useIsOnline } from "@/hooks/use-is-online";
 import { AdminHomeScreen } from "@/screens/admin/AdminHomeScreen";
 import { ChangeLogScreen } from "@/screens/admin/ChangeLogScreen";
 import { FindingScreen } from "@/screens/admin/FindingScreen";
@@ -23,7 +23,7 @@ const Stack = createNativeStackNavigator<AdminStackParamList>();
 
 function useReloadOnReconnect(): void {
   const queryClient = useQueryClient();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   useEffect(() => {
     if (isOnline) {
       void queryClient.invalidateQueries({ queryKey: queryKeys.admin() }, { cancelRefetch: false });
