@@ -119,6 +119,7 @@ def prepare_deployment(
         environment = {
             **os.environ,
             "DJANGO_SETTINGS_MODULE": "config.settings",
+            "MALLOC_ARENA_MAX": "2",
             "SECRET_KEY": secrets.token_urlsafe(50),
             "PUBLIC_URL": f"http://{LOOPBACK_HOST}:{server_ports[0]}",
             "DATABASE_URL": stack.enter_context(
