@@ -7,9 +7,9 @@ from django.utils import timezone
 from rest_framework.exceptions import NotFound, ValidationError
 
 from cordon.accounts.models import User
+from cordon.common.concurrency import run_queries_concurrently
 from cordon.dashboard import figures
 from cordon.dashboard.aggregates import Row
-from cordon.dashboard.concurrency import run_queries_concurrently
 from cordon.dashboard.list_filters import ListFilters, describe_period
 from cordon.dashboard.periods import Period
 from cordon.dashboard.selection import Selection

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from cordon.accounts.models import Role, User
 from cordon.accounts.selectors import filter_active_admins
+from cordon.common.lookups import IdIn
 from cordon.hazards.choices import Status, TimerStage
 from cordon.hazards.models import Hazard
 
@@ -39,7 +40,7 @@ class RecipientDirectory:
             self._hod_ids_by_zone_id[zone_id].add(hod_id)
 
         assignee_ids = {hazard.assignee_id for hazard in hazards if hazard.assignee_id}
-        assignees = User.objects.filter(id__in=assignee_ids)
+        assignees = User.objects.filter(IdIn("id", assignee_ids))
         self._active_assignee_ids = set(
             assignees.filter(is_active=True).values_list("id", flat=True)
         )

@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from datetime import datetime
+from functools import partial
 from typing import Any
 from uuid import UUID, uuid4
 
@@ -7,6 +8,7 @@ from django.db import connection, transaction
 from django.utils import timezone
 
 from cordon.common.bulk import copy_rows, encode_json
+from cordon.common.concurrency import run_queries_concurrently
 from cordon.common.lookups import IdIn
 from cordon.escalations.models import SlaJobStatus
 from cordon.escalations.recipients import RecipientDirectory
@@ -20,6 +22,8 @@ from cordon.notifications.sockets import broadcast_change
 
 # A batch holds its hazards' row locks, and briefly the change counter, until it commits.
 BATCH_SIZE = 500
+# One thread builds its rows while PostgreSQL writes those of the other.
+THREAD_COUNT = 2
 
 NOTIFICATION_TYPE_BY_STAGE = {
     TimerStage.WARNED: NotificationType.SLA_WARNING,
@@ -53,11 +57,16 @@ def run_sla_job() -> int:
 
     Its state is in the hazards' rows, so it catches up after downtime and is safe in parallel.
     """
-    now = timezone.now()
+    process_due_hazards = partial(process_batches, timezone.now())
+    hazard_count = sum(run_queries_concurrently([process_due_hazards] * THREAD_COUNT))
+    SlaJobStatus.objects.update_or_create(id=1, defaults={"finished_at": timezone.now()})
+    return hazard_count
+
+
+def process_batches(now: datetime) -> int:
     hazard_count = 0
     while batch_count := process_batch(now):
         hazard_count += batch_count
-    SlaJobStatus.objects.update_or_create(id=1, defaults={"finished_at": timezone.now()})
     return hazard_count
 
 

@@ -14,7 +14,7 @@ from cordon.notifications.sockets import broadcast_notifications_change
 from cordon.notifications.tasks import deliver_emails, deliver_pushes
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True)
 class NotificationDraft:
     user_id: UUID
     hazard_id: UUID

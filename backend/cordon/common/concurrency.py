@@ -6,13 +6,13 @@ from django.db import connection
 
 T = TypeVar("T")
 
-# Shared by all requests, so that dashboards leave the rest of the connection pool to reports.
+# Shared by all callers, so that together they leave the rest of the connection pool to reports.
 MAX_CONNECTION_COUNT = 4
-_executor = ThreadPoolExecutor(MAX_CONNECTION_COUNT, thread_name_prefix="dashboard")
+_executor = ThreadPoolExecutor(MAX_CONNECTION_COUNT, thread_name_prefix="query")
 
 
 def run_queries_concurrently(functions: Sequence[Callable[[], T]]) -> list[T]:
-    """Call read-only `functions`, each on its own connection, and return their results in order."""
+    """Call `functions`, each on its own connection, and return their results in order."""
     if connection.in_atomic_block:
         # Another connection would not see the rows of the caller's transaction.
         return [function() for function in functions]

@@ -1,7 +1,7 @@
 import pytest
 from django.db import connection
 
-from cordon.dashboard.concurrency import run_queries_concurrently
+from cordon.common.concurrency import run_queries_concurrently
 from cordon.locations.models import Plant
 
 pytestmark = pytest.mark.django_db(transaction=True)
