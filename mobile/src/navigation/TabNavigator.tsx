@@ -68,8 +68,10 @@ function buildTabOptions(name: keyof TabParamList, label: string): BottomTabNavi
 
 function buildBadgeOptions(count: number, label: string): BottomTabNavigationOptions {
   if (count === 0) return {};
+  const isCapped = count > MAX_BADGE_COUNT;
   return {
-    tabBarBadge: count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count,
+    tabBarBadge: isCapped ? `${MAX_BADGE_COUNT}+` : count,
+    tabBarBadgeStyle: [styles.badge, isCapped && styles.cappedBadge],
     tabBarAccessibilityLabel: label,
   };
 }
@@ -88,7 +90,6 @@ export function TabNavigator(): ReactElement {
         tabBarLabelPosition: "below-icon",
         tabBarActiveTintColor: colors.primary700,
         tabBarInactiveTintColor: colors.textMuted,
-        tabBarBadgeStyle: styles.badge,
         tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
         ...buildTabOptions(route.name, t(`tabs.${route.name}`)),
       })}
@@ -121,4 +122,6 @@ const styles = StyleSheet.create({
     fontSize: textStyles.badge.fontSize,
     fontWeight: textStyles.badge.fontWeight,
   },
+  // A badge is otherwise no wider than its icon, which truncates "99+".
+  cappedBadge: { width: 36, maxWidth: 36 },
 });
