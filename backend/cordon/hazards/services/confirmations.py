@@ -5,6 +5,7 @@ from uuid import UUID
 from cordon.hazards.choices import Status
 from cordon.hazards.models import Confirmation, Hazard
 from cordon.hazards.services.context import ChangeContext
+from cordon.hazards.services.locking import lock_hazards
 from cordon.hazards.services.notifying import notify_users
 from cordon.notifications.models import NotificationType
 
@@ -22,3 +23,14 @@ def add_confirmations(context: ChangeContext, hazard: Hazard, user_ids: set[UUID
     hazard.confirmation_count += len(new_user_ids)
     if hazard.status == Status.CLOSED:
         notify_users(context, hazard, NotificationType.CONFIRMED_CLOSED, new_user_ids)
+    elif hazard.duplicate_of_id is not None:
+        # No zone lock: nothing waits for an Invalid hazard while it holds that hazard's original.
+        [original] = lock_hazards(Hazard.objects.filter(id=hazard.duplicate_of_id))
+        confirm_original(context, original, new_user_ids)
+
+
+def confirm_original(context: ChangeContext, original: Hazard, user_ids: set[UUID]) -> None:
+    """Carry the workers of a duplicate over to its locked original."""
+    add_confirmations(context, original, user_ids)
+    original.save(update_fields=["confirmation_count"])
+    context.other_hazard_ids.add(original.id)

@@ -7,7 +7,7 @@ from rest_framework.exceptions import ValidationError
 from cordon.hazards.choices import EventType, Risk
 from cordon.hazards.conditions import IS_VALID
 from cordon.hazards.models import Hazard
-from cordon.hazards.services.confirmations import add_confirmations, get_confirmer_ids
+from cordon.hazards.services.confirmations import confirm_original, get_confirmer_ids
 from cordon.hazards.services.context import ChangeContext, Payload
 from cordon.hazards.services.locking import lock_hazards
 from cordon.hazards.services.notifying import notify_high_risk, notify_users
@@ -101,7 +101,5 @@ def _link_duplicate(context: ChangeContext, hazard: Hazard, original_id: UUID) -
             {"duplicateOfId": "The plant has no other valid hazard with this id."}
         )
     original = hazard.duplicate_of = originals[0]
-    add_confirmations(context, original, {hazard.reporter_id, *get_confirmer_ids(hazard)})
-    original.save(update_fields=["confirmation_count"])
-    context.other_hazard_ids.add(original.id)
+    confirm_original(context, original, {hazard.reporter_id, *get_confirmer_ids(hazard)})
     return original

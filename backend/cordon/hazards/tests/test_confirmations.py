@@ -60,6 +60,15 @@ def test_duplicate_names_its_original_and_thanks_its_reporter(site, worker):
     assert get_notified_users("duplicate") == {worker}
 
 
+def test_confirmation_that_arrives_after_the_rejection_counts_for_the_original(site, worker):
+    original, duplicate = site.create_hazard(), site.create_hazard()
+    site.push(site.ehs, "reject_hazard", duplicate, duplicateOfId=str(original.id))
+
+    site.push(worker, "confirm_hazard", duplicate)
+
+    assert original.confirmations.filter(user=worker).exists()
+
+
 def test_reporter_and_confirmers_of_a_duplicate_are_told_when_the_original_closes(site, worker):
     original, duplicate = site.create_fixed_hazard(), site.create_hazard(reporter=worker)
     confirmer = site.create_user("reporter")
