@@ -115,6 +115,7 @@ function createAppConfig({ assetDirectory, allowCleartext }) {
           backgroundColor: SPLASH_COLOR,
         },
       ],
+      require.resolve("./plugins/with-android-storage-size"),
       require.resolve("./plugins/with-ios-backup-exclusion"),
       "expo-background-task",
       "@react-native-community/datetimepicker",

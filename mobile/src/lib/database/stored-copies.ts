@@ -1,7 +1,7 @@
 import type { UserCache } from "./user-cache";
 
 const INDEX_KEY = "stored-copy-keys";
-/** AsyncStorage holds 6 MB on Android, and each dashboard filter adds a copy. */
+/** AsyncStorage has a size limit on Android, and each dashboard filter adds a copy. */
 const MAX_COPY_COUNT = 24;
 
 export interface StoredCopy<Data> {

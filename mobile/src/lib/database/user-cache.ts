@@ -12,12 +12,27 @@ export class UserCache {
   }
 
   async read<Value>(key: string): Promise<Value | null> {
-    const json = await this.store.getItem(this.keyPrefix + key);
+    const json = await this.readText(key);
     return json === null ? null : (JSON.parse(json) as Value);
   }
 
   write(key: string, value: unknown): Promise<void> {
-    return this.store.setItem(this.keyPrefix + key, JSON.stringify(value));
+    return this.writeText(key, JSON.stringify(value));
+  }
+
+  readText(key: string): Promise<string | null> {
+    return this.store.getItem(this.keyPrefix + key);
+  }
+
+  writeText(key: string, text: string): Promise<void> {
+    return this.store.setItem(this.keyPrefix + key, text);
+  }
+
+  async listKeys(prefix: string): Promise<string[]> {
+    const storeKeys = await this.store.getAllKeys();
+    return storeKeys
+      .filter((storeKey) => storeKey.startsWith(this.keyPrefix + prefix))
+      .map((storeKey) => storeKey.slice(this.keyPrefix.length));
   }
 
   async remove(keys: string[]): Promise<void> {

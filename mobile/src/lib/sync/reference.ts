@@ -1,6 +1,7 @@
 import { unwrapChangedResponse, unwrapResponse } from "@/lib/api/client";
 import { NetworkError } from "@/lib/api/errors";
 import type { Reference } from "@/lib/api/types";
+import { readChunkedValue, writeChunkedValue } from "@/lib/database/chunked-value";
 import type { UserCache } from "@/lib/database/user-cache";
 
 import type { SyncContext } from "./context";
@@ -9,7 +10,7 @@ const REFERENCE_KEY = "reference";
 const REFERENCE_ETAG_KEY = "reference-etag";
 
 export function readStoredReference(cache: UserCache): Promise<Reference | null> {
-  return cache.read<Reference>(REFERENCE_KEY);
+  return readChunkedValue<Reference>(cache, REFERENCE_KEY);
 }
 
 /** Fetches the reference lists, and the user's own roles and plants. */
@@ -31,7 +32,7 @@ export async function refreshReference(context: SyncContext): Promise<void> {
   if (response !== null) {
     viewerStore.setState({ reference: response.data });
     try {
-      await cache.write(REFERENCE_KEY, response.data);
+      await writeChunkedValue(cache, REFERENCE_KEY, response.data);
       await cache.write(REFERENCE_ETAG_KEY, response.etag);
     } catch (error) {
       // A full store must not stop the pull that follows.
