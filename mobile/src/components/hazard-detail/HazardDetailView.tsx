@@ -7,16 +7,16 @@ import { DeliveryCard } from "@/components/sync/DeliveryCard";
 import { UnsentChangesCard } from "@/components/sync/UnsentChangesCard";
 import { ScreenHeader, ScreenLayout } from "@/components/ui";
 import { CommandBar } from "@/components/workflow/CommandBar";
+import { OrphanedDraftCard } from "@/components/workflow/OrphanedDraftCard";
 import { useSaveChange } from "@/components/workflow/use-save-change";
 import { WorkflowSheet, type WorkflowSheetType } from "@/components/workflow/WorkflowSheet";
+import { useActionDraft } from "@/hooks/use-action-draft";
 import { useCurrentUser } from "@/hooks/use-current-user";
-import { useDrafts } from "@/hooks/use-draft";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { useReference } from "@/hooks/use-reference";
 import { useSyncNow } from "@/hooks/use-sync-now";
 import { getAvailableCommands } from "@/lib/hazards/commands";
 import type { LocalHazard } from "@/lib/hazards/types";
-import { getActionDraftKey } from "@/lib/resolving/action-form";
 import { getPinnedCommands, type PinnedType } from "@/lib/resolving/pinned-commands";
 
 import { ActionList } from "./ActionList";
@@ -35,7 +35,7 @@ export function HazardDetailView({ hazard }: { hazard: LocalHazard }) {
   const user = useCurrentUser();
   const refreshProps = usePullToRefresh(useSyncNow());
   const { saveChange, isSaving } = useSaveChange(hazard);
-  const { data: actionDrafts } = useDrafts(getActionDraftKey(hazard.id));
+  const hasActionDraft = useActionDraft(hazard.id) !== null;
   // Loaded ahead of the Review sheet, which preselects an assignee as it opens.
   useReference();
   const [sheet, setSheet] = useState<{ type: WorkflowSheetType; hazard: LocalHazard } | null>(null);
@@ -44,6 +44,7 @@ export function HazardDetailView({ hazard }: { hazard: LocalHazard }) {
 
   const commands = getAvailableCommands(hazard, user);
   const pinnedCommands = getPinnedCommands(commands);
+  const canAddAction = commands.some(({ type }) => type === "add_action");
   const canReassign = commands.some(
     ({ type, blockedReason }) => type === "assign_hazard" && !blockedReason,
   );
@@ -73,7 +74,7 @@ export function HazardDetailView({ hazard }: { hazard: LocalHazard }) {
           pinnedCommands.length > 0 ? (
             <CommandBar
               commands={pinnedCommands}
-              hasActionDraft={Boolean(actionDrafts?.length)}
+              hasActionDraft={hasActionDraft}
               isSaving={isSaving}
               onPress={runCommand}
             />
@@ -82,6 +83,9 @@ export function HazardDetailView({ hazard }: { hazard: LocalHazard }) {
         {...refreshProps}
       >
         <UnsentChangesCard hazard={hazard} />
+        {hasActionDraft && !canAddAction ? (
+          <OrphanedDraftCard hazardId={hazard.id} hazard={hazard} />
+        ) : null}
         <DeliveryCard hazard={hazard} />
         <EvidenceGallery hazard={hazard} />
         <HazardSummary hazard={hazard} />

@@ -3,8 +3,6 @@ import GitCompareArrows from "lucide-react-native/icons/git-compare-arrows";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { ExpandableText } from "@/components/hazards/ExpandableText";
-import { HazardPhoto } from "@/components/hazards/HazardPhoto";
 import { HazardStatusLabel } from "@/components/hazards/HazardStatusLabel";
 import { IconContainer, SectionLabel, SurfaceCard, ThemedText } from "@/components/ui";
 import { useFormat } from "@/hooks/use-format";
@@ -13,6 +11,7 @@ import { getChangePhotos, getChangeText } from "@/lib/hazards/changes";
 import type { LocalHazard, OutboxEntry } from "@/lib/hazards/types";
 import { colors, radii, spacing } from "@/theme";
 
+import { KeptContent } from "./KeptContent";
 import { ResolutionButtons } from "./ResolutionButtons";
 import { useRefusalMessage } from "./use-refusal-message";
 
@@ -94,27 +93,13 @@ function ServerState({ hazard }: { hazard: LocalHazard }) {
 
 function KeptChange({ entry }: { entry: OutboxEntry }) {
   const { t } = useTranslation("sync");
-  const text = getChangeText(entry);
-  const photos = getChangePhotos(entry);
+  const photoIds = getChangePhotos(entry).map(({ id }) => id);
 
   return (
     <View style={styles.section}>
       <SectionLabel label={t("failed.kept")} />
       <ThemedText variant="rowTitle">{t(`changeTypes.${entry.type}`)}</ThemedText>
-      {text ? <ExpandableText text={text} /> : null}
-      {photos.length > 0 ? (
-        <View style={styles.photos}>
-          {photos.map(({ id }, index) => (
-            <HazardPhoto
-              key={id}
-              photoId={id}
-              size="thumbnail"
-              label={t("failed.photo", { position: index + 1 })}
-              style={styles.photo}
-            />
-          ))}
-        </View>
-      ) : null}
+      <KeptContent text={getChangeText(entry)} photoIds={photoIds} />
     </View>
   );
 }
@@ -131,6 +116,4 @@ const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
     backgroundColor: colors.background,
   },
-  photos: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, marginTop: spacing.xs },
-  photo: { width: 56, height: 56, borderRadius: radii.input },
 });

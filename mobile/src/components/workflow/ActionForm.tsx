@@ -15,7 +15,6 @@ import {
   ScreenHeader,
   ScreenLayout,
   SurfaceCard,
-  useConfirm,
 } from "@/components/ui";
 import { useCurrentUser } from "@/hooks/use-current-user";
 import { useIsAttachingPhotos } from "@/hooks/use-photo-picker";
@@ -31,6 +30,7 @@ import {
 } from "@/lib/resolving/action-form";
 
 import { ActionFields } from "./ActionFields";
+import { useConfirmDraftDiscard } from "./use-confirm-draft-discard";
 import { useSaveChange } from "./use-save-change";
 
 interface ActionFormProps {
@@ -43,9 +43,9 @@ interface ActionFormProps {
 
 /** Every edit is stored as a draft, so leaving the form or killing the app loses nothing. */
 export function ActionForm({ hazard, today, draft, draftStore }: ActionFormProps) {
-  const { t } = useTranslation(["hazards", "common"]);
+  const { t } = useTranslation("hazards");
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDraftDiscard = useConfirmDraftDiscard();
   const user = useCurrentUser();
   const { saveChange } = useSaveChange(hazard, {
     draftKey: getActionDraftKey(hazard.id),
@@ -76,13 +76,7 @@ export function ActionForm({ hazard, today, draft, draftStore }: ActionFormProps
   });
 
   async function discardDraft(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t("actionForm.startOverTitle"),
-      message: t("actionForm.startOverMessage"),
-      confirmLabel: t("common:actions.discard"),
-      destructive: true,
-    });
-    if (!isConfirmed) return;
+    if (!(await confirmDraftDiscard())) return;
     reset(getEmptyActionValues(today));
     setDraftRestored(false);
   }

@@ -4,17 +4,18 @@ import { useCurrentUser } from "@/hooks/use-current-user";
 import { addCommentSchema } from "@/lib/hazards/schemas";
 import { LIMITS } from "@/lib/hazards/workflow";
 
-import { NoteSheet } from "./NoteSheet";
-import type { WorkflowSheetProps } from "./sheet-props";
+import { NoteSheet, type NoteSheetProps } from "./NoteSheet";
 
-export function CommentSheet({ hazard, onClose }: WorkflowSheetProps) {
+type CommentSheetProps = Pick<NoteSheetProps, "hazard" | "onClose" | "draft" | "children">;
+
+export function CommentSheet({ hazard, ...sheetProps }: CommentSheetProps) {
   const { t } = useTranslation("hazards");
   const user = useCurrentUser();
   const isAnonymous = hazard.confidential && hazard.reporterId === user.id;
   return (
     <NoteSheet
+      {...sheetProps}
       hazard={hazard}
-      onClose={onClose}
       title={t("comments.add")}
       field={{
         label: t("comments.field"),

@@ -9,7 +9,7 @@ import type { WorkflowSheetProps } from "./sheet-props";
 import { TextAreaField } from "./TextAreaField";
 import { useSaveChange, type WorkflowChange } from "./use-save-change";
 
-interface NoteSheetProps extends WorkflowSheetProps {
+export interface NoteSheetProps extends WorkflowSheetProps {
   title: string;
   subtitle?: string;
   field: {
@@ -21,6 +21,8 @@ interface NoteSheetProps extends WorkflowSheetProps {
   noteSchema: z.ZodString;
   submitLabel: string;
   buildChange: (note: string) => WorkflowChange;
+  /** The initial text, and the stored draft that saving deletes. */
+  draft?: { key: string; text: string };
   children?: ReactNode;
 }
 
@@ -34,11 +36,12 @@ export function NoteSheet({
   noteSchema,
   submitLabel,
   buildChange,
+  draft,
   children,
 }: NoteSheetProps) {
-  const { saveChange } = useSaveChange(hazard, { onSaved: onClose });
+  const { saveChange } = useSaveChange(hazard, { onSaved: onClose, draftKey: draft?.key });
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: { note: "" },
+    defaultValues: { note: draft?.text ?? "" },
     resolver: zodResolver(z.object({ note: noteSchema })),
   });
   const submitForm = handleSubmit(({ note }) => saveChange(buildChange(note)));

@@ -20,13 +20,20 @@ export interface ChangePhoto {
   kind: PhotoKind;
 }
 
+export function getActionText({
+  description,
+  rootCause,
+}: Pick<ChangePayloads["add_action"], "description" | "rootCause">): string {
+  return [description, rootCause].filter(Boolean).join("\n\n");
+}
+
 /** Returns what the user typed for `change`, or "" when it has no text. */
 export function getChangeText(change: Change): string {
   switch (change.type) {
     case "create_hazard":
       return change.payload.description;
     case "add_action":
-      return [change.payload.description, change.payload.rootCause].filter(Boolean).join("\n\n");
+      return getActionText(change.payload);
     case "review_hazard":
       return change.payload.riskNote ?? "";
     case "add_comment":
