@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
 import type { Random } from "./random";
-import type { Tally } from "./tally";
+import type { Counter } from "./counter";
 
 const FAULT_PROBABILITY = 0.12;
 const REQUEST_FAULTS = [
@@ -47,7 +47,7 @@ export class FaultyNetwork {
 
   constructor(
     private readonly random: Random,
-    private readonly faults: Tally<Fault>,
+    private readonly faults: Counter<Fault>,
     /** Called as a push leaves, so that a server kill can hit it. */
     private readonly onPush: () => void,
   ) {}

@@ -11,9 +11,9 @@ import { groupByHazard, readOutbox } from "@/lib/sync/outbox";
 import { getChangeKey, listAppliedChangeKeys } from "./change-keys";
 import type { Device } from "./device";
 import type { Server } from "./server";
-import { Tally } from "./tally";
+import { Counter } from "./counter";
 
-export interface Verdict {
+export interface CheckResult {
   appliedCount: number;
   keptCount: number;
   photoCount: number;
@@ -50,7 +50,7 @@ function listDifferingIds(expected: { id: string }[], actual: { id: string }[]):
 }
 
 /** Compares the stored hazards with GET /hazards, and the list rows with the stored hazards. */
-async function listDisagreements(device: Device, server: Server): Promise<string[]> {
+async function listMismatches(device: Device, server: Server): Promise<string[]> {
   const { database, viewerStore } = device.session;
   const viewer = viewerStore.getState();
   const rows = await database.read((executor) => executor.select().from(hazards));
@@ -94,13 +94,13 @@ export async function checkInvariants(
   server: Server,
   devices: Device[],
   reviewer: Device,
-  expectedChanges: Tally,
-): Promise<Verdict> {
+  expectedChanges: Counter,
+): Promise<CheckResult> {
   const serverHazards = await fetchVisibleHazards(reviewer, server);
   const appliedKeys = serverHazards.flatMap(listAppliedChangeKeys);
   const keptKeys: string[] = [];
   const pendingKeys: string[] = [];
-  const disagreements: string[] = [];
+  const mismatches: string[] = [];
   for (const device of devices) {
     for (const entry of await readEntries(device)) {
       const key = getChangeKey(entry, device.user.id);
@@ -109,11 +109,11 @@ export async function checkInvariants(
         pendingKeys.push(key);
       }
     }
-    disagreements.push(...(await listDisagreements(device, server)));
+    mismatches.push(...(await listMismatches(device, server)));
   }
 
   // A saved change is on the server or on its phone: never both, and never neither.
-  const foundChanges = new Tally();
+  const foundChanges = new Counter();
   [...appliedKeys, ...keptKeys].forEach((key) => foundChanges.add(key));
   const photoIds = serverHazards.flatMap(({ photoIds: hazardPhotoIds, actions }) => [
     ...hazardPhotoIds,
@@ -128,7 +128,7 @@ export async function checkInvariants(
       duplicated: foundChanges.listSurplusKeys(expectedChanges),
       "never sent": pendingKeys,
       "photos missing": await listMissingPhotoIds(reviewer, photoIds),
-      "hazards in disagreement": disagreements,
+      "hazards in disagreement": mismatches,
     },
   };
 }

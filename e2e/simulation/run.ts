@@ -2,22 +2,26 @@
 import { parseArgs } from "node:util";
 
 import { type Fault, FAULTS } from "./faulty-network";
-import type { Verdict } from "./invariants";
+import type { CheckResult } from "./invariants";
 import { Server } from "./server";
 import { Simulation } from "./simulation";
-import { Tally } from "./tally";
+import { Counter } from "./counter";
 
 const MAX_PRINTED_VIOLATIONS = 5;
 
 /** Returns whether every invariant held. */
-function printVerdict(title: string, { ledger }: Simulation, verdict: Verdict): boolean {
-  const { appliedCount, keptCount, photoCount, violations } = verdict;
+function printCheckResult(
+  title: string,
+  { activityLog }: Simulation,
+  checkResult: CheckResult,
+): boolean {
+  const { appliedCount, keptCount, photoCount, violations } = checkResult;
   console.log(
     `${title}: ${appliedCount} changes on the server with ${photoCount} photos, ` +
       `${keptCount} unresolved on their phones`,
   );
-  console.log(`  Submitted: ${ledger.submissions.formatCounts()}`);
-  console.log(`  Resolved: ${ledger.resolutions.formatCounts() || "none"}`);
+  console.log(`  Submitted: ${activityLog.submissions.formatCounts()}`);
+  console.log(`  Resolved: ${activityLog.resolutions.formatCounts() || "none"}`);
   for (const [name, descriptions] of Object.entries(violations)) {
     console.log(`  ${descriptions.length} ${name}`);
     descriptions.slice(0, MAX_PRINTED_VIOLATIONS).forEach((text) => console.log(`    ${text}`));
@@ -38,14 +42,18 @@ async function runSimulations(): Promise<boolean> {
   }
 
   const server = await Server.start();
-  const faults = new Tally<Fault>();
+  const faults = new Counter<Fault>();
   // First, while the database is small.
   const restoration = new Simulation(server, "restore", changeCount, faults);
-  let hasPassed = printVerdict("Restored backup", restoration, await restoration.runWithRestore());
+  let hasPassed = printCheckResult(
+    "Restored backup",
+    restoration,
+    await restoration.runWithRestore(),
+  );
   for (const seed of values.seeds.split(",")) {
     const simulation = new Simulation(server, seed, changeCount, faults);
-    const verdict = await simulation.runWithFaults();
-    hasPassed = printVerdict(`Seed ${seed}`, simulation, verdict) && hasPassed;
+    const checkResult = await simulation.runWithFaults();
+    hasPassed = printCheckResult(`Seed ${seed}`, simulation, checkResult) && hasPassed;
   }
   console.log(`Faults: ${faults.formatCounts()}`);
   const absentFaults = FAULTS.filter((fault) => faults.getCount(fault) === 0);

@@ -16,7 +16,7 @@ import type { Site } from "../support/site";
 import { getChangeKey } from "./change-keys";
 import type { Device } from "./device";
 import type { Random } from "./random";
-import type { Tally } from "./tally";
+import type { Counter } from "./counter";
 
 /** Everyone works at the top of their list, so that devices meet on the same hazards. */
 const CANDIDATE_COUNT = 12;
@@ -30,11 +30,11 @@ const IMAGE_PICKER = { encodeJpeg: async (uri: string) => ({ uri, width: 256, he
 export type WorkList = Exclude<HazardListName, "escalations">;
 
 /** What the users did, recorded outside the app. */
-export interface Ledger {
+export interface ActivityLog {
   /** The changes that were saved and not discarded, by change key. */
-  expectedChanges: Tally;
-  submissions: Tally<ChangeType>;
-  resolutions: Tally;
+  expectedChanges: Counter;
+  submissions: Counter<ChangeType>;
+  resolutions: Counter;
 }
 
 /** Makes the changes that the screens offer, through the functions that the screens call. */
@@ -44,7 +44,7 @@ export class SimulatedUser {
     private readonly list: WorkList,
     private readonly site: Site,
     private readonly random: Random,
-    private readonly ledger: Ledger,
+    private readonly activityLog: ActivityLog,
   ) {}
 
   async makeChange(): Promise<void> {
@@ -63,8 +63,8 @@ export class SimulatedUser {
   private async submit(type: ChangeType, hazardId: string): Promise<void> {
     const submission = { hazardId, ...(await this.buildChange(type)) };
     await submitChange(this.device.session, submission);
-    this.ledger.expectedChanges.add(getChangeKey(submission, this.device.user.id));
-    this.ledger.submissions.add(submission.type);
+    this.activityLog.expectedChanges.add(getChangeKey(submission, this.device.user.id));
+    this.activityLog.submissions.add(submission.type);
   }
 
   /** Resolves one conflict or refusal, if there is one. */
@@ -86,7 +86,7 @@ export class SimulatedUser {
     const { entry, entries, resolution } = this.random.drawItem(choices);
     await resolveChange(session, entry.id, resolution);
 
-    const { expectedChanges, resolutions } = this.ledger;
+    const { expectedChanges, resolutions } = this.activityLog;
     resolutions.add(resolution);
     if (resolution === "discard" || resolution === "post_as_comment") {
       const removedEntries = entry.type === "create_hazard" ? entries : [entry];

@@ -5,11 +5,11 @@ import { listPhotoUploads, PHOTO_BACKOFF, retryPhotoUpload } from "@/lib/photos/
 import type { Site } from "../support/site";
 import { Device } from "./device";
 import { type Fault, FaultyNetwork } from "./faulty-network";
-import { checkInvariants, type Verdict } from "./invariants";
+import { checkInvariants, type CheckResult } from "./invariants";
 import { Random } from "./random";
 import type { Server } from "./server";
-import { type Ledger, SimulatedUser, type WorkList } from "./simulated-user";
-import { Tally } from "./tally";
+import { type ActivityLog, SimulatedUser, type WorkList } from "./simulated-user";
+import { Counter } from "./counter";
 
 const CHANGES_PER_SERVER_KILL = 1000;
 const CLOCK_OFFSET_DAYS = [-400, -1, 3, 10];
@@ -36,10 +36,10 @@ interface Actor {
  * run concurrently, so their interleaving differs between runs.
  */
 export class Simulation {
-  readonly ledger: Ledger = {
-    expectedChanges: new Tally(),
-    submissions: new Tally(),
-    resolutions: new Tally(),
+  readonly activityLog: ActivityLog = {
+    expectedChanges: new Counter(),
+    submissions: new Counter(),
+    resolutions: new Counter(),
   };
   private startedChangeCount = 0;
   private nextServerKillAt: number;
@@ -48,22 +48,22 @@ export class Simulation {
     private readonly server: Server,
     private readonly seed: string,
     private readonly changeCount: number,
-    private readonly faults: Tally<Fault>,
+    private readonly faults: Counter<Fault>,
   ) {
     this.nextServerKillAt = Math.min(changeCount, CHANGES_PER_SERVER_KILL) / 2;
   }
 
-  async runWithFaults(): Promise<Verdict> {
+  async runWithFaults(): Promise<CheckResult> {
     const actors = await this.createActors();
     await Promise.all(actors.map((actor) => this.runDevice(actor)));
     return this.finishRun(actors);
   }
 
   /** Every phone has a cursor and a report that are newer than the backup, and an unsent report. */
-  async runWithRestore(): Promise<Verdict> {
+  async runWithRestore(): Promise<CheckResult> {
     const actors = await this.createActors();
     const reportOnEveryDevice = () => Promise.all(actors.map(({ user }) => user.reportHazard()));
-    const syncEveryDevice = () => Promise.all(actors.map(({ device }) => this.catchUp(device)));
+    const syncEveryDevice = () => Promise.all(actors.map(({ device }) => this.syncDevice(device)));
 
     await reportOnEveryDevice();
     await syncEveryDevice();
@@ -91,17 +91,17 @@ export class Simulation {
       actors.push({
         device,
         random,
-        user: new SimulatedUser(device, list, site, random, this.ledger),
+        user: new SimulatedUser(device, list, site, random, this.activityLog),
       });
     }
     return actors;
   }
 
-  private async finishRun(actors: Actor[]): Promise<Verdict> {
+  private async finishRun(actors: Actor[]): Promise<CheckResult> {
     const devices = actors.map((actor) => actor.device);
     this.nextServerKillAt = Infinity;
     await this.finishSyncing(devices);
-    return checkInvariants(this.server, devices, devices[0]!, this.ledger.expectedChanges);
+    return checkInvariants(this.server, devices, devices[0]!, this.activityLog.expectedChanges);
   }
 
   private killServerIfDue(random: Random): void {
@@ -180,7 +180,7 @@ export class Simulation {
     }
   }
 
-  /** Ends the faults and lets every device catch up. Conflicts and refusals stay unresolved. */
+  /** Ends the faults and syncs every device. Conflicts and refusals stay unresolved. */
   private async finishSyncing(devices: Device[]): Promise<void> {
     await this.server.ready;
     await this.server.request("/dev/storage-failures", undefined, { failureCount: 0 });
@@ -192,11 +192,11 @@ export class Simulation {
     for (let round = 0; round < FINAL_SYNC_ROUND_COUNT; round++) {
       // Run now, so that the server's own timer finds nothing to escalate during the checks.
       await this.server.request("/dev/sla-job", undefined, {});
-      await Promise.all(devices.map((device) => this.catchUp(device)));
+      await Promise.all(devices.map((device) => this.syncDevice(device)));
     }
   }
 
-  private async catchUp(device: Device): Promise<void> {
+  private async syncDevice(device: Device): Promise<void> {
     const { session } = device;
     device.clockOffsetMs += PHOTO_BACKOFF.maxDelayMs;
     for (const upload of await session.database.read((executor) => listPhotoUploads(executor))) {

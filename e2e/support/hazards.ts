@@ -39,7 +39,7 @@ export async function pushChange(
   return results[0].hazard;
 }
 
-export async function uploadPhoto(user: SiteUser, hazardId: string, id: string, kind: string) {
+async function uploadPhoto(user: SiteUser, hazardId: string, id: string, kind: string) {
   const body = new FormData();
   body.set("id", id);
   body.set("hazardId", hazardId);

@@ -1,5 +1,5 @@
 /** A count per key. */
-export class Tally<Key extends string = string> {
+export class Counter<Key extends string = string> {
   readonly counts = new Map<Key, number>();
 
   add(key: Key, amount = 1): void {
@@ -11,7 +11,7 @@ export class Tally<Key extends string = string> {
   }
 
   /** Returns each key once for every time that it is counted more often here than in `other`. */
-  listSurplusKeys(other: Tally<Key>): Key[] {
+  listSurplusKeys(other: Counter<Key>): Key[] {
     return [...this.counts].flatMap(([key, count]) =>
       Array<Key>(Math.max(0, count - other.getCount(key))).fill(key),
     );
