@@ -6,12 +6,11 @@ import {
   buildAdminZone,
   buildImportResult,
   buildPage,
-  fillField,
   listAdminWrites,
-  pressControl,
   renderAdmin,
 } from "@/testing/admin";
 import { createErrorResponse } from "@/testing/fake-api";
+import { fillField, pressControl } from "@/testing/interactions";
 
 const ZONE = buildAdminZone();
 

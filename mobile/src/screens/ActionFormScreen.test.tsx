@@ -4,7 +4,8 @@ import { readDraft } from "@/lib/database/drafts";
 import { getActionDraftKey } from "@/lib/resolving/action-form";
 import { buildAssignedHazard, buildAssignee } from "@/testing/factories";
 import { getSession } from "@/testing/get-session";
-import { pressButton, waitForPushedChange } from "@/testing/render-hazard";
+import { pressButton } from "@/testing/interactions";
+import { waitForPushedChange } from "@/testing/render-hazard";
 import { renderScreen } from "@/testing/render-screen";
 
 import { ActionFormScreen } from "./ActionFormScreen";

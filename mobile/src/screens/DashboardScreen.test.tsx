@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor, within } from "@testing-library/react-nativ
 
 import { buildCompliance, buildDashboard, buildWeeks } from "@/testing/dashboard-factory";
 import { createErrorResponse } from "@/testing/fake-api";
+import { pressControl } from "@/testing/interactions";
 import { getCurrentRoute, renderScreen } from "@/testing/render-screen";
 
 import { DashboardScreen } from "./DashboardScreen";
@@ -16,12 +17,8 @@ async function renderDashboard(overrides = {}) {
   return device;
 }
 
-async function press(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function chooseDate(label, date) {
-  await press("button", new RegExp(`^${label},`));
+  await pressControl("button", new RegExp(`^${label},`));
   fireEvent(screen.getByTestId("date-picker"), "select", date);
 }
 
@@ -79,7 +76,7 @@ describe("figures", () => {
   test("shows zones beyond the first five on request", async () => {
     await renderDashboard({ byZone: [1, 2, 3, 4, 5, 6, 7].map(buildZoneBar) });
 
-    await press("button", "Show 2 more");
+    await pressControl("button", "Show 2 more");
 
     expect(screen.getByRole("button", { name: "Bay 7, Yard: 3" })).toBeOnTheScreen();
   });
@@ -143,7 +140,7 @@ test.each([
     byZone: [buildZoneBar(1)],
   });
 
-  await press("button", name);
+  await pressControl("button", name);
 
   expect(getCurrentRoute()).toMatchObject({ name: "HazardList", params: { filter } });
 });
@@ -155,27 +152,27 @@ describe("filters", () => {
     ["Category: All categories", "Near-miss", "days=90&category=NearMiss"],
   ])("%s can be changed to %s", async (filterName, optionName, expectedQuery) => {
     const { api } = await renderDashboard();
-    await press("button", filterName);
+    await pressControl("button", filterName);
 
-    await press("radio", optionName);
+    await pressControl("radio", optionName);
 
     await expectLastQuery(api, expectedQuery);
   });
 
   test("requests custom dates", async () => {
     const { api } = await renderDashboard();
-    await press("button", "Date range: 90 days");
+    await pressControl("button", "Date range: 90 days");
     await chooseDate("From", new Date(2025, 0, 1));
     await chooseDate("To", new Date(2025, 2, 31));
 
-    await press("button", "Use these dates");
+    await pressControl("button", "Use these dates");
 
     await expectLastQuery(api, "from=2025-01-01&to=2025-03-31");
   });
 
   test("refuses an end date before the start date", async () => {
     await renderDashboard();
-    await press("button", "Date range: 90 days");
+    await pressControl("button", "Date range: 90 days");
 
     await chooseDate("To", new Date(2020, 0, 1));
 

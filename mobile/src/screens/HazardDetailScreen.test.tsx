@@ -1,33 +1,19 @@
 import { screen } from "@testing-library/react-native";
 
-import type { HazardEvent } from "@/lib/api/types";
 import {
   buildAction,
   buildAssignedHazard,
   buildAssignee,
+  buildEvent,
   buildHazard,
   buildReviewer,
   buildUser,
 } from "@/testing/factories";
-import { pressButton, renderHazard, waitForPushedChange } from "@/testing/render-hazard";
+import { pressButton } from "@/testing/interactions";
+import { renderHazard, waitForPushedChange } from "@/testing/render-hazard";
 import { getCurrentRoute, renderScreen } from "@/testing/render-screen";
 
 import { HazardDetailScreen } from "./HazardDetailScreen";
-
-function buildEvent(overrides: Partial<HazardEvent>): HazardEvent {
-  const at = "2026-01-10T08:00:00Z";
-  return {
-    id: "event-1",
-    type: "reported",
-    actorId: null,
-    actorName: null,
-    note: null,
-    at,
-    receivedAt: at,
-    changes: [],
-    ...overrides,
-  };
-}
 
 test("the assignee acknowledges with one press", async () => {
   const { api } = await renderHazard(buildAssignedHazard(), buildAssignee());
@@ -87,7 +73,9 @@ test("the timeline shows old and new values in the user's words", async () => {
 
 test("the timeline shows how late a report reached the server", async () => {
   await renderHazard(
-    buildHazard({ events: [buildEvent({ receivedAt: "2026-01-10T11:00:00Z" })] }),
+    buildHazard({
+      events: [buildEvent({ at: "2026-01-10T08:00:00Z", receivedAt: "2026-01-10T11:00:00Z" })],
+    }),
     buildUser(),
   );
 

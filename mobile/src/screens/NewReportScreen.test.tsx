@@ -7,6 +7,7 @@ import { submitChange } from "@/lib/sync/submit-change";
 import type { PlatformServices } from "@/platform/services";
 import { buildReportPayload } from "@/testing/factories";
 import { getSession } from "@/testing/get-session";
+import { pressControl } from "@/testing/interactions";
 import { getCurrentRoute, renderScreen } from "@/testing/render-screen";
 
 import { NewReportScreen } from "./NewReportScreen";
@@ -26,10 +27,6 @@ async function renderForm(options: Parameters<typeof renderScreen>[1] = {}) {
   const device = await renderScreen(NewReportScreen, { params: { zoneId: "zone-1" }, ...options });
   await screen.findByRole("button", { name: "Submit" });
   return device;
-}
-
-async function pressControl(role: "button" | "radio" | "switch", name: string) {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 function typeDescription(text: string) {

@@ -17,13 +17,13 @@ function renderFeed(notifications: NotificationItem[]) {
   });
 }
 
-it("says what will appear when the list is empty", async () => {
+test("says what will appear when the list is empty", async () => {
   await renderFeed([]);
 
   expect(await screen.findByText("No notifications yet")).toBeOnTheScreen();
 });
 
-it("groups notifications by day", async () => {
+test("groups notifications by day", async () => {
   const yesterday = subDays(new Date(), 1).toISOString();
 
   await renderFeed([
@@ -35,7 +35,7 @@ it("groups notifications by day", async () => {
   expect(await screen.findAllByText(/^(Today|Yesterday)$/)).toHaveLength(2);
 });
 
-it("opens the hazard of a notification", async () => {
+test("opens the hazard of a notification", async () => {
   await renderFeed([buildNotification({ hazardId: "hazard-7" })]);
 
   fireEvent.press(await screen.findByRole("button", { name: /Assigned to you/ }));
@@ -45,7 +45,7 @@ it("opens the hazard of a notification", async () => {
   );
 });
 
-it("shows a summary for a hazard that the user may not open", async () => {
+test("shows a summary for a hazard that the user may not open", async () => {
   await renderFeed([
     buildNotification({ type: "confirmed_closed", title: "Fixed", canOpenHazard: false }),
   ]);
@@ -55,7 +55,7 @@ it("shows a summary for a hazard that the user may not open", async () => {
   expect(await screen.findByText(/A colleague reported this hazard first/)).toBeOnTheScreen();
 });
 
-it("marks all read without a connection", async () => {
+test("marks all read without a connection", async () => {
   const { api } = await renderFeed([buildNotification()]);
   const button = await screen.findByRole("button", { name: "Mark all read" });
   api.setOffline(true);
@@ -65,7 +65,7 @@ it("marks all read without a connection", async () => {
   expect(await screen.findByRole("button", { name: /^Assigned to you/ })).toBeOnTheScreen();
 });
 
-it("loads older notifications at the end of the list", async () => {
+test("loads older notifications at the end of the list", async () => {
   const firstPage = buildNotificationPage([buildNotification({ id: "2" })], { nextCursor: "2" });
   const lastPage = buildNotificationPage([buildNotification({ id: "1", title: "Hazard closed" })]);
 
@@ -77,7 +77,7 @@ it("loads older notifications at the end of the list", async () => {
   expect(await screen.findByText("Hazard closed")).toBeOnTheScreen();
 });
 
-it("recovers from a failed first load with Retry", async () => {
+test("recovers from a failed first load with Retry", async () => {
   const { api } = await renderScreen(NotificationsScreen, {
     arrange: (device) =>
       device.api.on("GET /notifications", () => createErrorResponse(500, "server_error")),

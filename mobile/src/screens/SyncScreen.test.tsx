@@ -1,10 +1,15 @@
 import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 
-import type { HazardEvent } from "@/lib/api/types";
 import { attachPhoto } from "@/lib/photos/photo-files";
 import { submitChange, type ChangeSubmission } from "@/lib/sync/submit-change";
-import { buildAssignedHazard, buildReportPayload, buildReviewer } from "@/testing/factories";
+import {
+  buildAssignedHazard,
+  buildEvent,
+  buildReportPayload,
+  buildReviewer,
+} from "@/testing/factories";
 import { getSession } from "@/testing/get-session";
+import { pressButton } from "@/testing/interactions";
 import type { TestDevice } from "@/testing/prepare-device";
 import { getCurrentRoute, renderScreen } from "@/testing/render-screen";
 
@@ -46,17 +51,7 @@ function renderWithRefusedReport(code: string) {
 /** The user returns a hazard after a colleague's change has left it in `serverStatus`. */
 function renderWithConflict(serverStatus: "Closed" | "PendingValidation") {
   const hazard = buildAssignedHazard({ status: "PendingValidation" });
-  const at = new Date().toISOString();
-  const event: HazardEvent = {
-    id: "1",
-    type: "closed",
-    actorId: "user-2",
-    actorName: "Maya Lind",
-    note: null,
-    at,
-    receivedAt: at,
-    changes: [],
-  };
+  const event = buildEvent({ type: "closed", actorId: "user-2", actorName: "Maya Lind" });
   return renderScreen(SyncScreen, {
     user: buildReviewer(),
     hazards: [hazard],
@@ -74,10 +69,6 @@ function renderWithConflict(serverStatus: "Closed" | "PendingValidation") {
       });
     },
   });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 test("with nothing unsent it shows the time of the last sync", async () => {

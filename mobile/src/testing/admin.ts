@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { AdminUser, AdminZone, ImportResult } from "@/lib/admin/types";
 import { AdminNavigator } from "@/navigation/AdminNavigator";
@@ -69,14 +69,6 @@ export function renderAdmin<Name extends keyof AdminStackParamList>(
       Object.entries(handlers).forEach(([route, handler]) => api.on(route, handler));
     },
   });
-}
-
-export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-export async function fillField(label: string, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 export function listAdminWrites(api: FakeApi): unknown[] {

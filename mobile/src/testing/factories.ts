@@ -1,6 +1,6 @@
 import { addHours } from "date-fns/addHours";
 
-import type { CurrentUser, Hazard, HazardAction, Reference } from "@/lib/api/types";
+import type { CurrentUser, Hazard, HazardAction, HazardEvent, Reference } from "@/lib/api/types";
 import type { ChangePayloads } from "@/lib/hazards/changes";
 import type { LocalHazard } from "@/lib/hazards/types";
 
@@ -176,6 +176,21 @@ export function buildAction(overrides: Partial<HazardAction> = {}): HazardAction
     returnCount: 0,
     controlType: null,
     rootCause: null,
+    ...overrides,
+  };
+}
+
+export function buildEvent(overrides: Partial<HazardEvent> = {}): HazardEvent {
+  const at = new Date().toISOString();
+  return {
+    id: "event-1",
+    type: "reported",
+    actorId: null,
+    actorName: null,
+    note: null,
+    at,
+    receivedAt: at,
+    changes: [],
     ...overrides,
   };
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import type { CurrentUser, Hazard } from "@/lib/api/types";
 import { HazardDetailScreen } from "@/screens/HazardDetailScreen";
@@ -22,10 +22,6 @@ export async function renderHazard(
   });
   await screen.findByText(hazard.description);
   return device;
-}
-
-export async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 export async function waitForPushedChange(api: FakeApi): Promise<FakeApi["pushedChanges"][number]> {

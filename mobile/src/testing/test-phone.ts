@@ -89,7 +89,7 @@ export class TestPhone {
   }
 
   /** Saves a report, by default without photos, and returns its hazard id. */
-  async report(overrides: Partial<ChangePayloads["create_hazard"]> = {}): Promise<string> {
+  async reportHazard(overrides: Partial<ChangePayloads["create_hazard"]> = {}): Promise<string> {
     const hazardId = randomUUID();
     await this.submit({ hazardId, type: "create_hazard", payload: buildReportPayload(overrides) });
     return hazardId;

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { createErrorResponse } from "@/testing/fake-api";
+import { pressButton } from "@/testing/interactions";
 import { renderScreen } from "@/testing/render-screen";
 
 import { ExportListButton } from "./ExportListButton";
@@ -11,10 +12,6 @@ const ListScreen = () => <ExportListButton filter={{ risk: "High" }} />;
 const createFileResponse = (content) =>
   new Response(content, { headers: { "Content-Type": "application/octet-stream" } });
 
-async function press(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
-
 async function getSharedFile(services) {
   await waitFor(() => expect(services.sharing.shareFile).toHaveBeenCalled());
   return services.sharing.shareFile.mock.calls[0][0];
@@ -23,9 +20,9 @@ async function getSharedFile(services) {
 test("shares the server's file for the list's filter", async () => {
   const { api, services } = await renderScreen(ListScreen);
   api.on("GET /exports/hazards.csv", ({ query }) => createFileResponse(query.toString()));
-  await press("Export list");
+  await pressButton("Export list");
 
-  await press(/CSV file/);
+  await pressButton(/CSV file/);
 
   expect(String.fromCharCode(...(await getSharedFile(services)).bytes)).toBe("risk=High");
 });
@@ -35,9 +32,9 @@ test("names a record after its reference number", async () => {
     <ExportRecordButton hazard={{ id: "hazard-1", refNo: "H-000123" }} />
   ));
   api.on("GET /exports/hazards/hazard-1.pdf", () => createFileResponse("%PDF"));
-  await press("Share record");
+  await pressButton("Share record");
 
-  await press(/PDF record/);
+  await pressButton(/PDF record/);
 
   expect(await getSharedFile(services)).toMatchObject({
     fileName: "H-000123.pdf",
@@ -54,9 +51,9 @@ test("offers no record for a hazard that is not sent", async () => {
 test("says that exporting needs a connection", async () => {
   const { api } = await renderScreen(ListScreen);
   api.setOffline(true);
-  await press("Export list");
+  await pressButton("Export list");
 
-  await press(/CSV file/);
+  await pressButton(/CSV file/);
 
   expect(await screen.findByText(/Exporting needs a connection/)).toBeOnTheScreen();
 });
@@ -64,9 +61,9 @@ test("says that exporting needs a connection", async () => {
 test("suggests CSV when the list is too long for a workbook", async () => {
   const { api } = await renderScreen(ListScreen);
   api.on("GET /exports/hazards.xlsx", () => createErrorResponse(422, "export_too_large"));
-  await press("Export list");
+  await pressButton("Export list");
 
-  await press(/Excel workbook/);
+  await pressButton(/Excel workbook/);
 
   expect(await screen.findByText(/choose the CSV file/)).toBeOnTheScreen();
 });

@@ -1,12 +1,12 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { getSessionManager } from "@/lib/auth/shared-session-manager";
 import { attachPhoto } from "@/lib/photos/photo-files";
 import { submitChange } from "@/lib/sync/submit-change";
 import { HazardDetailScreen } from "@/screens/HazardDetailScreen";
 import { buildReportPayload } from "@/testing/factories";
+import { getSession } from "@/testing/get-session";
 import type { TestDevice } from "@/testing/prepare-device";
-import { pressButton } from "@/testing/render-hazard";
+import { pressButton } from "@/testing/interactions";
 import { renderScreen } from "@/testing/render-screen";
 
 const HAZARD_ID = "new-hazard";
@@ -16,7 +16,7 @@ function renderOwnReport(injectFault: (device: TestDevice) => void) {
   return renderScreen(HazardDetailScreen, {
     params: { hazardId: HAZARD_ID },
     arrange: async (device) => {
-      const session = getSessionManager(device.services).store.getState().session!;
+      const session = getSession(device.services);
       const photoId = await attachPhoto(session, device.services.imagePicker, "file:///photo.jpg");
       injectFault(device);
       const payload = buildReportPayload({ photoIds: [photoId] });

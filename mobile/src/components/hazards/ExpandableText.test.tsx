@@ -6,9 +6,14 @@ import { ExpandableText } from "./ExpandableText";
 
 const LONG_TEXT = "The pipe is dripping. ".repeat(30).trim();
 
-test("a long text is truncated until Show more is pressed", async () => {
+test("a long text is truncated", async () => {
   await renderScreen(() => <ExpandableText text={LONG_TEXT} />);
+
   expect(screen.getByText(LONG_TEXT)).toHaveProp("numberOfLines", 4);
+});
+
+test("Show more expands a long text", async () => {
+  await renderScreen(() => <ExpandableText text={LONG_TEXT} />);
 
   fireEvent.press(screen.getByRole("button", { name: "Show more" }));
 

@@ -1,9 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
-import type { HazardEvent } from "@/lib/api/types";
 import type { LocalHazard } from "@/lib/hazards/types";
-import { buildLocalHazard } from "@/testing/factories";
+import { buildEvent, buildLocalHazard } from "@/testing/factories";
 import { renderScreen } from "@/testing/render-screen";
 
 import { DeliveryCard } from "./DeliveryCard";
@@ -11,11 +10,6 @@ import { DeliveryCard } from "./DeliveryCard";
 function renderCard(overrides: Partial<LocalHazard>) {
   const hazard = buildLocalHazard(overrides);
   return renderScreen(() => <DeliveryCard hazard={hazard} />);
-}
-
-function buildEvent(type: HazardEvent["type"], actorId: string | null): HazardEvent {
-  const at = new Date().toISOString();
-  return { id: "1", type, actorId, actorName: null, note: null, at, receivedAt: at, changes: [] };
 }
 
 test.each([
@@ -39,13 +33,13 @@ test("a High report that the server has received shows no warning", async () => 
 });
 
 test("an automatic escalation does not count as Seen", async () => {
-  await renderCard({ events: [buildEvent("escalated", null)] });
+  await renderCard({ events: [buildEvent({ type: "escalated" })] });
 
   expect(await screen.findByLabelText("Seen: Not yet")).toBeVisible();
 });
 
 test("a first response counts as Seen", async () => {
-  await renderCard({ events: [buildEvent("first_response", "user-assignee")] });
+  await renderCard({ events: [buildEvent({ type: "first_response", actorId: "user-assignee" })] });
 
   expect(await screen.findByLabelText(/^Seen: \d/)).toBeVisible();
 });

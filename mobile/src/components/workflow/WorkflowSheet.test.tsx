@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { getSessionManager } from "@/lib/auth/shared-session-manager";
 import {
   buildAction,
   buildAssignedHazard,
@@ -9,15 +8,13 @@ import {
   buildReviewer,
   buildUser,
 } from "@/testing/factories";
-import { pressButton, renderHazard, waitForPushedChange } from "@/testing/render-hazard";
+import { getSession } from "@/testing/get-session";
+import { fillField, pressButton } from "@/testing/interactions";
+import { renderHazard, waitForPushedChange } from "@/testing/render-hazard";
 import { selectOption } from "@/testing/select-option";
 
 function buildSubmittedHazard() {
   return buildAssignedHazard({ status: "PendingValidation", actions: [buildAction()] });
-}
-
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 describe("Review", () => {
@@ -127,7 +124,7 @@ describe("Return", () => {
     await pressButton("Return");
     await fillField("Reason", "One pallet is left");
     api.putHazard({ ...hazard, status: "Closed", version: hazard.version + 1 });
-    await act(() => getSessionManager(services).store.getState().session!.engine.sync());
+    await act(() => getSession(services).engine.sync());
 
     await pressButton("Return to Assignee");
 

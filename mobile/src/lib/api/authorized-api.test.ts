@@ -17,7 +17,7 @@ const listRefreshRequests = (api) => api.requests.filter(({ path }) => path === 
 
 test("a request is repeated with its body after a token refresh", async () => {
   const phone = await createSignedInPhone();
-  await phone.report();
+  await phone.reportHazard();
   await expireAccessToken(phone, "POST /sync/push");
 
   await phone.sync();

@@ -42,7 +42,7 @@ test("a fresh install clears the tokens that the keychain kept", async () => {
 
 test("a keychain read error is not a sign-out", async () => {
   const phone = await createSignedInPhone();
-  await phone.report();
+  await phone.reportHazard();
   jest.spyOn(phone.services.secureStore, "getItem").mockRejectedValueOnce(new Error("Locked"));
   await phone.restartApp();
   await phone.sync();
@@ -54,7 +54,7 @@ test("a keychain read error is not a sign-out", async () => {
 
 test("an inactive user is signed out at the next sync and told of unsent reports", async () => {
   const phone = await createSignedInPhone();
-  await phone.report();
+  await phone.reportHazard();
   deactivateUser(phone.api);
 
   await phone.sync();
@@ -77,7 +77,7 @@ test("the reason for a sign-out survives a restart", async () => {
 
 test("the next user sees and sends nothing of the previous user's", async () => {
   const phone = await createSignedInPhone();
-  await phone.report();
+  await phone.reportHazard();
   await phone.manager.signOut();
   phone.api.user = buildAssignee();
 
@@ -88,7 +88,7 @@ test("the next user sees and sends nothing of the previous user's", async () => 
 
 test("unsent reports and photos are sent when their user signs in again", async () => {
   const phone = await createSignedInPhone();
-  await phone.report({ photoIds: [await phone.attachPhoto()] });
+  await phone.reportHazard({ photoIds: [await phone.attachPhoto()] });
   await phone.manager.signOut();
 
   await phone.signIn();
@@ -110,7 +110,7 @@ test("a draft survives a sign-out", async () => {
 
 test("sign-out removes the synced hazards, photos and caches", async () => {
   const phone = await createSignedInPhone({ hazards: [buildHazard()] });
-  await phone.report({ photoIds: [await phone.attachPhoto()] });
+  await phone.reportHazard({ photoIds: [await phone.attachPhoto()] });
   await phone.sync();
 
   await phone.manager.signOut();

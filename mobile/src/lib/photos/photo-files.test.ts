@@ -44,7 +44,7 @@ test("a captive portal's page is not stored as a photo", async () => {
 test("eviction keeps a photo that the server has not confirmed", async () => {
   const phone = await createSignedInPhone();
   const photoId = await phone.attachPhoto();
-  await phone.report({ photoIds: [photoId] });
+  await phone.reportHazard({ photoIds: [photoId] });
 
   await evictPhotoFiles(phone.session, NO_FILES);
 

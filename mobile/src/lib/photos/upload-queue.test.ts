@@ -14,7 +14,7 @@ const STORAGE_FAILURE = buildErrorResponse(503, "storage_unavailable");
 async function arrangeReportWithPhoto() {
   const phone = await createSignedInPhone();
   const photoId = await phone.attachPhoto();
-  await phone.report({ photoIds: [photoId] });
+  await phone.reportHazard({ photoIds: [photoId] });
   return { phone, photoId, upload: jest.spyOn(phone.services.files, "upload") };
 }
 
@@ -53,7 +53,7 @@ test("a photo is found after the app's container has moved", async () => {
 test("a missing file is shown as missing and blocks no other photo", async () => {
   const { phone, photoId } = await arrangeReportWithPhoto();
   phone.services.files.paths.clear();
-  await phone.report({ photoIds: [await phone.attachPhoto()] });
+  await phone.reportHazard({ photoIds: [await phone.attachPhoto()] });
 
   await phone.sync();
 

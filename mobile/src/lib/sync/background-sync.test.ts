@@ -8,7 +8,7 @@ jest.mock("@/lib/ids", () => ({ createId: () => crypto.randomUUID() }));
 
 test("a background launch sends the report and its photo", async () => {
   const phone = await createSignedInPhone();
-  await phone.report({ photoIds: [await phone.attachPhoto()] });
+  await phone.reportHazard({ photoIds: [await phone.attachPhoto()] });
 
   await runBackgroundSync(phone.services);
 

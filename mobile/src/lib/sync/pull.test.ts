@@ -97,7 +97,7 @@ test("a removed hazard leaves the phone", async () => {
 
 test("a reset replaces the hazards and keeps the outbox", async () => {
   const phone = await createSignedInPhone({ user: buildAssignee(), hazards: [buildHazard()] });
-  const unsentId = await phone.report();
+  const unsentId = await phone.reportHazard();
   phone.api.findChangeError = () => ({ status: 500, code: "server_error" });
   const newHazard = buildHazard();
   servePages(phone.api, { hazards: [newHazard], resetRequired: true });
@@ -120,7 +120,7 @@ test("a reset accepts the lower revisions of a restored server", async () => {
 
 async function arrangeSentReport() {
   const phone = await createSignedInPhone();
-  const hazardId = await phone.report();
+  const hazardId = await phone.reportHazard();
   await phone.sync();
   const [firstChange] = phone.api.pushedChanges.splice(0);
   return { phone, hazardId, firstChange };

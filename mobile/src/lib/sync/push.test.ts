@@ -15,7 +15,7 @@ function loseNextPushResponse(api) {
 
 test("a report made offline gets its number at the next sync", async () => {
   const phone = await createSignedInPhone();
-  const hazardId = await phone.report();
+  const hazardId = await phone.reportHazard();
 
   await phone.sync();
 
@@ -27,7 +27,7 @@ test("a report made offline gets its number at the next sync", async () => {
 
 test("an unsent report survives a restart", async () => {
   const phone = await createSignedInPhone();
-  await phone.report();
+  await phone.reportHazard();
 
   await phone.restartApp();
 
@@ -36,7 +36,7 @@ test("an unsent report survives a restart", async () => {
 
 test("a resend after a lost response carries the same change id", async () => {
   const phone = await createSignedInPhone();
-  await phone.report();
+  await phone.reportHazard();
   loseNextPushResponse(phone.api);
   await phone.sync();
 
@@ -48,7 +48,7 @@ test("a resend after a lost response carries the same change id", async () => {
 
 test("a change made after an interrupted send is a new entry", async () => {
   const phone = await createSignedInPhone();
-  const hazardId = await phone.report();
+  const hazardId = await phone.reportHazard();
   loseNextPushResponse(phone.api);
   await phone.sync();
   const [sentEntry] = await phone.readOutbox();
@@ -60,8 +60,8 @@ test("a change made after an interrupted send is a new entry", async () => {
 
 test("a refused report stays on the phone while later reports are sent", async () => {
   const phone = await createSignedInPhone();
-  const refusedId = await phone.report();
-  await phone.report();
+  const refusedId = await phone.reportHazard();
+  await phone.reportHazard();
   phone.api.findChangeError = ({ hazardId }) =>
     hazardId === refusedId ? { status: 422, code: "invalid_input" } : null;
 
@@ -72,8 +72,8 @@ test("a refused report stays on the phone while later reports are sent", async (
 
 test("a change that the server fails on stays pending while later reports are sent", async () => {
   const phone = await createSignedInPhone();
-  const failingId = await phone.report();
-  await phone.report();
+  const failingId = await phone.reportHazard();
+  await phone.reportHazard();
   phone.api.findChangeError = ({ hazardId }) =>
     hazardId === failingId ? { status: 500, code: "server_error" } : null;
 
@@ -84,7 +84,11 @@ test("a change that the server fails on stays pending while later reports are se
 
 test("a request refused as a whole is split until only its cause is refused", async () => {
   const phone = await createSignedInPhone();
-  const hazardIds = [await phone.report(), await phone.report(), await phone.report()];
+  const hazardIds = [
+    await phone.reportHazard(),
+    await phone.reportHazard(),
+    await phone.reportHazard(),
+  ];
   const push = phone.api.on("POST /sync/push", (request) =>
     request.body.changes.some(({ hazardId }) => hazardId === hazardIds[1])
       ? createErrorResponse(400, "malformed_request")
@@ -103,7 +107,7 @@ test.each([
   ["truncated JSON", () => new Response("{", { headers: { "Content-Type": "application/json" } })],
 ])("a captive portal that answers with %s counts as offline", async (_name, respond) => {
   const phone = await createSignedInPhone();
-  await phone.report();
+  await phone.reportHazard();
   phone.api.on("POST /sync/push", respond);
 
   await phone.sync();
@@ -113,7 +117,7 @@ test.each([
 
 test("an entry stays when no result names its id", async () => {
   const phone = await createSignedInPhone();
-  await phone.report();
+  await phone.reportHazard();
   const serverTime = new Date().toISOString();
   phone.api.on("POST /sync/push", () => ({ results: [{ id: "other", status: 200 }], serverTime }));
 
@@ -126,7 +130,7 @@ test("a long queue is sent in order in batches of 200", async () => {
   const phone = await createSignedInPhone();
   const hazardIds = [];
   while (hazardIds.length < 201) {
-    hazardIds.push(await phone.report());
+    hazardIds.push(await phone.reportHazard());
   }
 
   await phone.sync();

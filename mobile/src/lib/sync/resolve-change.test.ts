@@ -32,7 +32,7 @@ async function arrangeConflict(serverFields = {}) {
 async function arrangeRefusedReport(code, clockOffsetMs = 0) {
   const phone = await createSignedInPhone();
   phone.clockOffsetMs = clockOffsetMs;
-  const hazardId = await phone.report({ photoIds: [await phone.attachPhoto()] });
+  const hazardId = await phone.reportHazard({ photoIds: [await phone.attachPhoto()] });
   await phone.submit({ hazardId, type: "add_comment", payload: { text: "Still leaking" } });
   phone.api.findChangeError = ({ type }) =>
     type === "create_hazard" ? { status: 422, code } : null;

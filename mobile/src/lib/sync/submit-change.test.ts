@@ -7,7 +7,7 @@ import { createSignedInPhone } from "@/testing/test-phone";
 test("a saved report is listed at once as Reported and unsent", async () => {
   const phone = await createSignedInPhone();
 
-  await phone.report();
+  await phone.reportHazard();
 
   expect(await phone.listHazards({ list: "mine" })).toMatchObject([
     { refNo: null, status: "Reported", zoneName: "Loading dock", syncState: "pending" },
@@ -17,7 +17,7 @@ test("a saved report is listed at once as Reported and unsent", async () => {
 test("an unsent report has the due times of its risk", async () => {
   const phone = await createSignedInPhone();
 
-  const hazard = await phone.readHazard(await phone.report({ risk: "High" }));
+  const hazard = await phone.readHazard(await phone.reportHazard({ risk: "High" }));
 
   expect(Date.parse(hazard.ackDueAt) - Date.parse(hazard.reportedAt)).toBe(2 * 3_600_000);
 });
@@ -25,14 +25,14 @@ test("an unsent report has the due times of its risk", async () => {
 test("a report whose photo rows cannot be written leaves nothing behind", async () => {
   const phone = await createSignedInPhone();
 
-  await expect(phone.report({ photoIds: ["same-id", "same-id"] })).rejects.toThrow();
+  await expect(phone.reportHazard({ photoIds: ["same-id", "same-id"] })).rejects.toThrow();
 
   expect([await phone.readOutbox(), await phone.listHazards()]).toEqual([[], []]);
 });
 
 test("the badge counts records, and photos separately", async () => {
   const phone = await createSignedInPhone();
-  const hazardId = await phone.report({ photoIds: ["photo-a", "photo-b"] });
+  const hazardId = await phone.reportHazard({ photoIds: ["photo-a", "photo-b"] });
 
   await phone.submit({ hazardId, type: "add_comment", payload: { text: "Still leaking" } });
 
@@ -53,7 +53,7 @@ test("submitting deletes the draft", async () => {
 test("NUL characters and unpaired surrogates are stripped", async () => {
   const phone = await createSignedInPhone();
 
-  await phone.report({ description: " Oil\u0000 on the\ud83d floor 🚧 " });
+  await phone.reportHazard({ description: " Oil\u0000 on the\ud83d floor 🚧 " });
 
   expect((await phone.readOutbox())[0].payload.description).toBe("Oil on the floor 🚧");
 });
@@ -63,7 +63,7 @@ test("a slow clock never stamps a time before the last server time", async () =>
   const phone = await createSignedInPhone();
   phone.clockOffsetMs = -400 * millisecondsInDay;
 
-  await phone.report();
+  await phone.reportHazard();
 
   expect(Date.parse((await phone.readOutbox())[0].occurredAt)).toBeGreaterThanOrEqual(startTime);
 });

@@ -25,9 +25,9 @@ test("a report is sent while a photo upload hangs", async () => {
   const phone = await createSignedInPhone();
   const { hang, hasStarted } = createHangingCall();
   phone.services.files.upload = hang;
-  await phone.report({ photoIds: [await phone.attachPhoto()] });
+  await phone.reportHazard({ photoIds: [await phone.attachPhoto()] });
   await Promise.all([phone.session.engine.sync(), hasStarted]);
-  await phone.report();
+  await phone.reportHazard();
 
   await phone.session.engine.sync();
 
@@ -41,7 +41,7 @@ test("a report is sent while a pull hangs", async () => {
   phone.api.on("GET /sync/pull", hang);
   void phone.session.engine.sync();
   await hasStarted;
-  const hazardId = await phone.report();
+  const hazardId = await phone.reportHazard();
   const pushRequest = new Promise((resolve) => phone.api.on("POST /sync/push", resolve));
 
   void phone.session.engine.sync();
@@ -52,7 +52,7 @@ test("a report is sent while a pull hangs", async () => {
 
 test("a failing push does not stop the pull", async () => {
   const phone = await createSignedInPhone();
-  await phone.report();
+  await phone.reportHazard();
   phone.api.on("POST /sync/push", () => createErrorResponse(500, "server_error"));
   phone.api.putHazard(buildHazard());
 

@@ -22,7 +22,7 @@ afterEach(() => {
 });
 
 test("syncs at launch", async () => {
-  await phone.report();
+  await phone.reportHazard();
 
   await startScheduler();
 
@@ -31,7 +31,7 @@ test("syncs at launch", async () => {
 
 test("syncs on reconnection", async () => {
   await startScheduler();
-  await phone.report();
+  await phone.reportHazard();
 
   phone.networkListeners.forEach((listener) => listener(true));
   await jest.advanceTimersByTimeAsync(1);
@@ -41,7 +41,7 @@ test("syncs on reconnection", async () => {
 
 test("syncs on a timer", async () => {
   await startScheduler();
-  await phone.report();
+  await phone.reportHazard();
 
   await jest.advanceTimersByTimeAsync(SYNC_INTERVAL_MS);
 
@@ -49,7 +49,7 @@ test("syncs on a timer", async () => {
 });
 
 test("a request that hangs times out and is sent again", async () => {
-  await phone.report();
+  await phone.reportHazard();
   const push = phone.api.on("POST /sync/push", () => new Promise(() => undefined));
   await startScheduler();
   phone.api.on("POST /sync/push", push);
