@@ -9,13 +9,7 @@ function formatInputValue(date: Date | undefined): string | undefined {
   return date && formatISO(date, { representation: "date" });
 }
 
-export function DatePicker({
-  label,
-  value,
-  minimumDate,
-  maximumDate,
-  onSelect,
-}: DatePickerProps): ReactElement {
+export function DatePicker({ label, value, maximumDate, onSelect }: DatePickerProps): ReactElement {
   return (
     <input
       type="date"
@@ -23,7 +17,6 @@ export function DatePicker({
       data-testid="date-picker"
       required
       defaultValue={formatInputValue(value)}
-      min={formatInputValue(minimumDate)}
       max={formatInputValue(maximumDate)}
       onChange={({ target }) => {
         if (target.validity.valid) {

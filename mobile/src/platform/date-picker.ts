@@ -1,7 +1,6 @@
 export interface DatePickerProps {
   label: string;
   value: Date;
-  minimumDate?: Date;
   maximumDate?: Date;
   onSelect: (date: Date) => void;
   onDismiss: () => void;

@@ -32,7 +32,7 @@ export function HazardNotices({ hazard }: { hazard: LocalHazard }) {
     );
   }
 
-  // Once there is a corrective action, the stopgap matters only to the timeline.
+  // Once there is a corrective action, a first response matters only to the timeline.
   const responses = hazard.actions.length === 0 ? getEventsOfType(hazard, "first_response") : [];
   return (
     <>

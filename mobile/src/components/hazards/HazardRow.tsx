@@ -31,7 +31,7 @@ export const HazardRow = memo(function HazardRow({
 }: HazardRowProps) {
   const { t } = useTranslation("hazards");
 
-  function describeHolder(): string {
+  function describeNextActor(): string {
     if (hazard.status === "PendingValidation") return t("row.awaitingValidation");
     if (hazard.assigneeName) return t("row.heldBy", { name: hazard.assigneeName });
     return t("row.awaitingReview");
@@ -63,7 +63,7 @@ export const HazardRow = memo(function HazardRow({
             {hazard.description}
           </ThemedText>
           {showAssignee && isOpenStatus(hazard.status) ? (
-            <IconText icon={UserRound} text={describeHolder()} />
+            <IconText icon={UserRound} text={describeNextActor()} />
           ) : null}
         </View>
       </View>

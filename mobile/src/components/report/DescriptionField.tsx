@@ -5,7 +5,7 @@ import { ChipRow, FormField, SelectableChip } from "@/components/ui";
 import type { Category } from "@/lib/api/types";
 import { countCharacters } from "@/lib/hazards/schemas";
 import { LIMITS } from "@/lib/hazards/workflow";
-import { appendPhrase, removePhrase } from "@/lib/report/report-draft";
+import { appendPhrase, removePhrase } from "@/lib/report/phrases";
 import { spacing } from "@/theme";
 
 const PHRASE_KEYS = {

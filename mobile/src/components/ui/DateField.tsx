@@ -16,7 +16,6 @@ import { Touchable } from "./Touchable";
 interface DateFieldProps extends FieldFrameProps {
   value: string;
   onChange: (value: string) => void;
-  minimumDate?: string;
   maximumDate?: string;
   testID?: string;
 }
@@ -24,7 +23,6 @@ interface DateFieldProps extends FieldFrameProps {
 export function DateField({
   value,
   onChange,
-  minimumDate,
   maximumDate,
   testID,
   ...frameProps
@@ -59,7 +57,6 @@ export function DateField({
         <DatePicker
           label={label}
           value={parseISO(value)}
-          minimumDate={minimumDate ? parseISO(minimumDate) : undefined}
           maximumDate={maximumDate ? parseISO(maximumDate) : undefined}
           onSelect={handleSelect}
           onDismiss={() => setIsOpen(false)}

@@ -38,7 +38,6 @@ interface LabeledButtonProps extends ButtonAction {
   trailingIcon?: LucideIcon;
   disabled?: boolean;
   loading?: boolean;
-  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -52,7 +51,6 @@ export function LabeledButton({
   trailingIcon: TrailingIcon,
   disabled = false,
   loading = false,
-  accessibilityLabel = label,
   style,
   testID,
 }: LabeledButtonProps): ReactElement {
@@ -61,7 +59,7 @@ export function LabeledButton({
 
   return (
     <Touchable
-      aria-label={accessibilityLabel}
+      aria-label={label}
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={onPress}

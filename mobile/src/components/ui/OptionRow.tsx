@@ -23,7 +23,6 @@ interface OptionRowProps {
   selected: boolean;
   onPress: () => void;
   role?: keyof typeof MARKS;
-  disabled?: boolean;
   testID?: string;
 }
 
@@ -34,7 +33,6 @@ export function OptionRow({
   selected,
   onPress,
   role = "radio",
-  disabled = false,
   testID,
 }: OptionRowProps): ReactElement {
   const Mark = MARKS[role][selected ? "checked" : "unchecked"];
@@ -42,14 +40,8 @@ export function OptionRow({
     <Touchable
       role={role}
       aria-checked={selected}
-      disabled={disabled}
       onPress={onPress}
-      style={[
-        rowStyles.row,
-        styles.card,
-        selected && styles.selected,
-        disabled && rowStyles.disabled,
-      ]}
+      style={[rowStyles.row, styles.card, selected && styles.selected]}
       testID={testID}
     >
       {leading}

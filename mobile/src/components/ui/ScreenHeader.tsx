@@ -15,14 +15,12 @@ import { ThemedText } from "./ThemedText";
 interface ScreenHeaderProps {
   title: string;
   dismissIcon?: "back" | "close";
-  onBack?: () => void;
   trailing?: ReactNode;
 }
 
 export function ScreenHeader({
   title,
   dismissIcon = "back",
-  onBack,
   trailing,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
@@ -38,7 +36,7 @@ export function ScreenHeader({
           icon={dismissIcon === "back" ? ChevronLeft : X}
           label={t(`actions.${dismissIcon}`)}
           variant="filled"
-          onPress={onBack ?? (() => navigation.goBack())}
+          onPress={() => navigation.goBack()}
         />
         <ThemedText
           role="heading"

@@ -8,7 +8,6 @@ import { Touchable } from "./Touchable";
 interface SurfaceCardProps {
   children: ReactNode;
   padded?: boolean;
-  selected?: boolean;
   onPress?: () => void;
   /** The accessible name of a pressable card. Defaults to its text. */
   label?: string;
@@ -19,18 +18,12 @@ interface SurfaceCardProps {
 export function SurfaceCard({
   children,
   padded = true,
-  selected = false,
   onPress,
   label,
   style,
   testID,
 }: SurfaceCardProps): ReactElement {
-  const cardStyle = [
-    styles.card,
-    padded ? styles.padded : styles.clipped,
-    selected && styles.selected,
-    style,
-  ];
+  const cardStyle = [styles.card, padded ? styles.padded : styles.clipped, style];
   if (onPress) {
     return (
       <Touchable aria-label={label} onPress={onPress} style={cardStyle} testID={testID}>
@@ -54,5 +47,4 @@ const styles = StyleSheet.create({
   },
   padded: { padding: spacing.gutter, gap: spacing.sm },
   clipped: { overflow: "hidden" },
-  selected: { borderColor: colors.primary700, backgroundColor: colors.primary50 },
 });

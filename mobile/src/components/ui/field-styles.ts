@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { colors, inputTextStyle, opacities, radii, sizes, spacing } from "@/theme";
+import { colors, inputTextStyle, radii, sizes, spacing } from "@/theme";
 
 export const fieldStyles = StyleSheet.create({
   box: {
@@ -16,7 +16,6 @@ export const fieldStyles = StyleSheet.create({
   },
   focused: { borderColor: colors.primary500 },
   invalid: { borderColor: colors.dangerSolid },
-  disabled: { opacity: opacities.disabled },
   value: { flex: 1 },
   input: {
     ...inputTextStyle,

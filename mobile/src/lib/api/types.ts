@@ -21,7 +21,6 @@ export type OpenSummary = Schemas["OpenSummary"];
 export type Hazard = Schemas["Hazard"];
 export type HazardAction = Hazard["actions"][number];
 export type HazardEvent = Hazard["events"][number];
-export type HazardComment = Hazard["comments"][number];
 export type HazardStatus = Hazard["status"];
 export type Risk = Hazard["risk"];
 export type Category = Hazard["category"];

@@ -10,13 +10,13 @@ export function hasPlantWideScope(user: CurrentUser): boolean {
   return user.roles.some((role) => OVERSIGHT_ROLES.includes(role));
 }
 
-function canHoldTasks(user: CurrentUser): boolean {
+function canBeAssigned(user: CurrentUser): boolean {
   return user.roles.includes("assignee") || user.zoneIds.length > 0;
 }
 
 export function getListTabs(user: CurrentUser): ListTab[] {
   const tabs: ListTab[] = ["mine"];
-  if (canHoldTasks(user)) tabs.push("tasks");
+  if (canBeAssigned(user)) tabs.push("tasks");
   if (user.roles.includes("ehs")) tabs.push("review");
   if (hasPlantWideScope(user)) tabs.push("escalations");
   if (tabs.length > 1) tabs.push("all");
@@ -27,7 +27,7 @@ export function getListTabs(user: CurrentUser): ListTab[] {
 export function getDefaultTab(user: CurrentUser): ListTab {
   if (user.roles.includes("ehs")) return "review";
   if (hasPlantWideScope(user)) return "escalations";
-  return canHoldTasks(user) ? "tasks" : "mine";
+  return canBeAssigned(user) ? "tasks" : "mine";
 }
 
 /** Work queues hold only open hazards, which are all on the phone; the other lists go further back. */

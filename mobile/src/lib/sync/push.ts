@@ -31,7 +31,7 @@ async function sendBatch(context: SyncContext, batch: OutboxEntry[]): Promise<Pu
   return body;
 }
 
-/** Stores the results, and returns the ids of the hazards whose next change got no verdict. */
+/** Stores the results, and returns the ids of the hazards whose next change got no final result. */
 async function storeResults(
   context: SyncContext,
   executor: Executor,
@@ -123,6 +123,8 @@ export async function pushOutbox(context: SyncContext): Promise<void> {
     }
   }
   if (postponedHazardIds.size > 0) {
-    throw new Error(`Push got no verdict on the changes of ${postponedHazardIds.size} hazards`);
+    throw new Error(
+      `Push got no final result for the changes of ${postponedHazardIds.size} hazards`,
+    );
   }
 }

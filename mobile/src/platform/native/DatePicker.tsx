@@ -11,7 +11,6 @@ import type { DatePickerProps } from "../date-picker";
 export function DatePicker({
   label,
   value,
-  minimumDate,
   maximumDate,
   onSelect,
   onDismiss,
@@ -22,7 +21,7 @@ export function DatePicker({
     onValueChange: (_event: unknown, date: Date) => onSelect(date),
     onDismiss,
   }));
-  const dateProps = { mode: "date", value, minimumDate, maximumDate, ...handlers } as const;
+  const dateProps = { mode: "date", value, maximumDate, ...handlers } as const;
 
   if (Platform.OS === "android") {
     return <DateTimePicker {...dateProps} />;

@@ -45,7 +45,7 @@ export function FindingScreen({ navigation, route }: AdminScreenProps<"Finding">
             />
           );
         }
-        const shown = finding.targets.length;
+        const shownCount = finding.targets.length;
         return (
           <>
             <InlineBanner
@@ -55,8 +55,8 @@ export function FindingScreen({ navigation, route }: AdminScreenProps<"Finding">
             />
             <GroupedList
               footer={
-                shown > 0 && finding.count > shown
-                  ? t("showingFirst", { shown, total: finding.count })
+                shownCount > 0 && finding.count > shownCount
+                  ? t("showingFirst", { shown: shownCount, total: finding.count })
                   : undefined
               }
             >

@@ -1,4 +1,4 @@
-import { appendPhrase, removePhrase } from "./report-draft";
+import { appendPhrase, removePhrase } from "./phrases";
 
 test.each([
   ["", "Exit is blocked."],
