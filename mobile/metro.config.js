@@ -17,4 +17,7 @@ config.resolver.resolveRequest = (context, moduleName, platform) =>
     platform,
   );
 
+// A release build inlines EXPO_PUBLIC_ variables, and a cached module would keep the old value.
+config.cacheVersion = `${process.env.EXPO_PUBLIC_API_URL} ${process.env.EXPO_PUBLIC_SENTRY_DSN}`;
+
 module.exports = config;

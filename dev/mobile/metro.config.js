@@ -10,4 +10,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// A release build inlines EXPO_PUBLIC_ variables, and a cached module would keep the old value.
+config.cacheVersion = process.env.EXPO_PUBLIC_API_URL ?? "";
+
 module.exports = config;
