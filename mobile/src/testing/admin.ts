@@ -1,5 +1,3 @@
-import { screen } from "@testing-library/react-native";
-
 import type { AdminUser, AdminZone, ImportResult } from "@/lib/admin/types";
 import { AdminNavigator } from "@/navigation/AdminNavigator";
 import type { AdminStackParamList } from "@/navigation/admin-routes";
