@@ -50,7 +50,7 @@ def count_identified(selection: Selection, period: Period) -> int:
 
 
 def count_identified_by_week(selection: Selection, period: Period) -> list[Row]:
-    week_number = selection.build_week_number("reported_at", period.split_into_weeks())
+    week_number = selection.build_week_number("reported_at", period)
     return list(
         selection.filter_period("reported_at", period)
         .values(week_number=week_number)
@@ -86,7 +86,7 @@ def count_recurring_zones(selection: Selection, period: Period) -> list[Row]:
 
 
 def count_closures_by_week_and_control_type(selection: Selection, period: Period) -> list[Row]:
-    week_number = selection.build_week_number("closed_at", period.split_into_weeks())
+    week_number = selection.build_week_number("closed_at", period)
     return list(
         selection.filter_period("closed_at", period)
         .values("control_type", week_number=week_number)

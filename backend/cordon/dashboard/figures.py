@@ -65,24 +65,30 @@ def get_open_figures(selection: Selection, period: Period, filters: ListFilters)
     }
 
 
-def get_weekly_figures(selection: Selection, period: Period, filters: ListFilters) -> Row:
-    identified_rows = aggregates.count_identified_by_week(selection, period)
-    closure_rows = aggregates.count_closures_by_week_and_control_type(selection, period)
-    identified_counts = _sum_by(identified_rows, "week_number")
-    high_risk_counts = _sum_by(identified_rows, "week_number", "high_risk_count")
-    closed_counts = _sum_by(closure_rows, "week_number")
-    control_counts = _sum_by(closure_rows, "control_type")
+def get_identified_figures(selection: Selection, period: Period, filters: ListFilters) -> Row:
+    rows = aggregates.count_identified_by_week(selection, period)
+    identified_counts = _sum_by(rows, "week_number")
+    high_risk_counts = _sum_by(rows, "week_number", "high_risk_count")
     return {
-        "weeks": [
+        "identifiedWeeks": [
             {
                 **describe_period(week),
                 "identifiedCount": identified_counts[number],
                 "identifiedFilter": filters.build_reported(week),
                 "highRiskCount": high_risk_counts[number],
                 "highRiskFilter": filters.build_reported(week, risk=Risk.HIGH.value),
-                "closedCount": closed_counts[number],
-                "closedFilter": filters.build_closed(week),
             }
+            for number, week in enumerate(period.split_into_weeks(), start=1)
+        ]
+    }
+
+
+def get_closure_figures(selection: Selection, period: Period, filters: ListFilters) -> Row:
+    rows = aggregates.count_closures_by_week_and_control_type(selection, period)
+    closed_counts, control_counts = _sum_by(rows, "week_number"), _sum_by(rows, "control_type")
+    return {
+        "closedWeeks": [
+            {"closedCount": closed_counts[number], "closedFilter": filters.build_closed(week)}
             for number, week in enumerate(period.split_into_weeks(), start=1)
         ],
         "byControlType": [

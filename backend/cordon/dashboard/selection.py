@@ -2,9 +2,11 @@
 
 from collections import defaultdict
 from datetime import datetime
-from functools import cached_property
+from functools import cached_property, lru_cache
 
-from django.db.models import Case, F, Field, Func, IntegerField, QuerySet, Value, When
+from django.contrib.postgres.fields import ArrayField
+from django.db.models import Case, DateTimeField, F, Func, IntegerField, QuerySet, Value, When
+from django.db.models.functions import Cast
 
 from cordon.common.lookups import IdIn
 from cordon.dashboard.periods import Period
@@ -38,8 +40,8 @@ class Selection:
             self._querysets[field, period] = hazards.filter(is_in_period)
         return self._querysets[field, period]
 
-    def build_week_number(self, field: str, weeks: list[Period]) -> Case:
-        """Return the 1-based number of the week in `weeks` that holds `field`.
+    def build_week_number(self, field: str, period: Period) -> Case:
+        """Return the 1-based number of the week of `period` that holds `field`.
 
         A binary search of the weeks' starts costs far less than a time zone conversion per row.
         """
@@ -49,11 +51,17 @@ class Selection:
 
         cases = []
         for time_zone, plant_ids in plant_ids_by_time_zone.items():
-            starts = [get_day_start(week.first_date, time_zone) for week in weeks]
-            # An ArrayField would prepare each element again, whenever the query is compiled.
-            thresholds = Value(starts, output_field=Field())
+            thresholds = _build_week_starts(period, time_zone)
             number = Func(
                 F(field), thresholds, function="width_bucket", output_field=IntegerField()
             )
             cases.append(When(IdIn("plant_id", plant_ids), then=number))
         return Case(*cases, output_field=IntegerField())
+
+
+@lru_cache
+def _build_week_starts(period: Period, time_zone: str) -> Cast:
+    # One array literal: Django hashes, and psycopg quotes, each element of a list in every query.
+    starts = (get_day_start(week.first_date, time_zone) for week in period.split_into_weeks())
+    literal = "{" + ",".join(start.isoformat() for start in starts) + "}"
+    return Cast(Value(literal), ArrayField(DateTimeField()))

@@ -19,7 +19,8 @@ DEFAULT_DAY_COUNT = 90
 MAX_DAY_COUNT = 1096
 # The slowest first, so that the last to start ends soonest.
 FIGURE_GROUPS = (
-    figures.get_weekly_figures,
+    figures.get_closure_figures,
+    figures.get_identified_figures,
     figures.get_zone_figures,
     figures.get_performance_figures,
     figures.get_previous_figures,
@@ -56,10 +57,10 @@ def get_dashboard(
     groups = run_queries_concurrently(
         [partial(get_figures, selection, period, filters) for get_figures in FIGURE_GROUPS]
     )
-    return {
-        **describe_period(period),
-        **{name: value for group in groups for name, value in group.items()},
-    }
+    dashboard = {name: value for group in groups for name, value in group.items()}
+    week_pairs = zip(dashboard.pop("identifiedWeeks"), dashboard.pop("closedWeeks"), strict=True)
+    weeks = [identified | closed for identified, closed in week_pairs]
+    return {**describe_period(period), **dashboard, "weeks": weeks}
 
 
 def _get_plants(user: User, plant_id: UUID | None) -> list[Plant]:
