@@ -4,7 +4,7 @@ import { listPhotoUploads, PHOTO_BACKOFF, retryPhotoUpload } from "@/lib/photos/
 
 import type { Site } from "../support/site";
 import { Device } from "./device";
-import { type Fault, FaultyNetwork } from "./faulty-network";
+import { type Fault, FAULTS, FaultyNetwork } from "./faulty-network";
 import { checkInvariants, type CheckResult } from "./invariants";
 import { Random } from "./random";
 import type { Server } from "./server";
@@ -12,6 +12,8 @@ import { type ActivityLog, SimulatedUser, type WorkList } from "./simulated-user
 import { Counter } from "./counter";
 
 const CHANGES_PER_SERVER_KILL = 1000;
+const CHANGES_PER_EXTENSION = 100;
+const MAX_EXTENSION_COUNT = 5;
 const CLOCK_OFFSET_DAYS = [-400, -1, 3, 10];
 const FINAL_SYNC_ROUND_COUNT = 3;
 /** The reviewer is first. One assignee has two phones. */
@@ -47,7 +49,7 @@ export class Simulation {
   constructor(
     private readonly server: Server,
     private readonly seed: string,
-    private readonly changeCount: number,
+    private changeCount: number,
     private readonly faults: Counter<Fault>,
   ) {
     this.nextServerKillAt = Math.min(changeCount, CHANGES_PER_SERVER_KILL) / 2;
@@ -55,7 +57,13 @@ export class Simulation {
 
   async runWithFaults(): Promise<CheckResult> {
     const actors = await this.createActors();
-    await Promise.all(actors.map((actor) => this.runDevice(actor)));
+    const runDevices = () => Promise.all(actors.map((actor) => this.runDevice(actor)));
+    await runDevices();
+    // By chance, a short run can end before it has met every fault.
+    for (let index = 0; index < MAX_EXTENSION_COUNT && !this.hasMetEveryFault(); index++) {
+      this.changeCount += CHANGES_PER_EXTENSION;
+      await runDevices();
+    }
     return this.finishRun(actors);
   }
 
@@ -74,6 +82,10 @@ export class Simulation {
     await this.server.restoreBackup();
     await syncEveryDevice();
     return this.finishRun(actors);
+  }
+
+  private hasMetEveryFault(): boolean {
+    return FAULTS.every((fault) => this.faults.getCount(fault) > 0);
   }
 
   private async createActors(): Promise<Actor[]> {
