@@ -6,6 +6,7 @@ from typing import Any
 from urllib.parse import urlsplit
 
 import environ
+from redis.exceptions import ConnectionError as RedisConnectionError
 
 env = environ.Env()
 
@@ -81,7 +82,11 @@ CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
     "default": {
         # Publish/subscribe: one Redis command per group, however many sockets are in it.
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
-        "CONFIG": {"hosts": [REDIS_URL], "prefix": REDIS_KEY_PREFIX},
+        "CONFIG": {
+            # An idle connection that an outage has dropped fails once, at its next use.
+            "hosts": [{"address": REDIS_URL, "retry_on_error": [RedisConnectionError]}],
+            "prefix": REDIS_KEY_PREFIX,
+        },
     }
 }
 
