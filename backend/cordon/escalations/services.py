@@ -21,7 +21,7 @@ from cordon.notifications.services import NotificationDraft, create_notification
 from cordon.notifications.sockets import broadcast_change
 
 # A batch holds its hazards' row locks, and briefly the change counter, until it commits.
-BATCH_SIZE = 1000
+BATCH_SIZE = 500
 # One thread builds its rows while PostgreSQL writes those of the other.
 THREAD_COUNT = 2
 
